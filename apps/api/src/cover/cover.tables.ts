@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm'
+import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { tenantColumns } from '../businesses/businesses.tables'
+import { instant, pointsAt } from '../database/columns'
+import { sessions } from '../sessions/sessions.tables'
+import { pointsAtMember } from '../staff/staff.tables'
+
+export const coverRequests = pgTable(
+  'cover_requests',
+  {
+    ...tenantColumns(),
+    sessionId: uuid().notNull(),
+    fromUserId: uuid().notNull(),
+    toUserId: uuid(),
+    status: text().$type<'open' | 'accepted' | 'withdrawn'>().notNull().default('open'),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    pointsAt(t.businessId, t.sessionId, sessions),
+    pointsAtMember(t.businessId, t.fromUserId),
+    pointsAtMember(t.businessId, t.toUserId),
+    uniqueIndex('cover_requests_one_open')
+      .on(t.businessId, t.sessionId, t.fromUserId)
+      .where(sql`${t.status} = 'open'`),
+  ],
+)

@@ -1,0 +1,19 @@
+import { join } from 'node:path'
+import type { Log } from '../core/log'
+import type { Settings } from '../core/settings'
+import { Database } from './database'
+
+/** The built server has its migrations beside it. */
+const migrations = join(import.meta.dirname, 'migrations')
+
+/** Opens and migrates the configured database. Only that engine's code is loaded. */
+export async function openDatabase(
+  { databaseUrl, dataDir }: Settings,
+  log: Log,
+): Promise<Database> {
+  return new Database(
+    databaseUrl
+      ? await (await import('./postgres')).openPostgres(migrations, databaseUrl, log)
+      : await (await import('./embedded')).openEmbedded(migrations, dataDir),
+  )
+}

@@ -1,0 +1,20 @@
+import swc from 'unplugin-swc'
+import { defineConfig } from 'vitest/config'
+import { swcOptions } from './scripts/build-server.ts'
+
+// Far from every business in the tests, so that a rule that reads the machine's zone fails.
+process.env.TZ = 'Pacific/Auckland'
+
+export default defineConfig({
+  plugins: [swc.vite(swcOptions)],
+  oxc: false,
+  test: {
+    include: ['packages/**/*.test.ts', 'apps/api/**/*.test.ts'],
+    globalSetup: 'apps/api/test/build-server.ts',
+    // A worker keeps its modules, and so its database, from one file to the next.
+    isolate: false,
+    maxWorkers: 2,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+})
