@@ -1,0 +1,1 @@
+export { BusinessPickerScreen as default } from '@/features/account/BusinessPickerScreen'

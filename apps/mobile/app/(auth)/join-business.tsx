@@ -1,0 +1,1 @@
+export { JoinBusinessScreen as default } from '@/features/account/JoinBusinessScreen'

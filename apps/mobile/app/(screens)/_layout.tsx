@@ -1,0 +1,1 @@
+export { ScreensNavigator as default } from '@/features/navigation/ScreensNavigator'

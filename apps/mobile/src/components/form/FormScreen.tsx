@@ -1,0 +1,62 @@
+import { useNavigation } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import type { ReactNode } from 'react'
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form'
+import { confirm } from '@/platform/dialogs'
+import { Button } from '../Button'
+import type { HeaderProps } from '../Header'
+import { Notice } from '../Notice'
+import { Screen } from '../Screen'
+import { Stack } from '../Stack'
+import { useSubmit } from './useSubmit'
+
+interface Props<Input extends FieldValues, Output> extends HeaderProps {
+  form: UseFormReturn<Input, unknown, Output>
+  submitLabel?: string
+  /** May navigate away once it has saved. If it throws, the form stays as typed and says why. */
+  onSubmit: (values: Output) => Promise<unknown>
+  /** Turn it off where nothing typed is worth a question. */
+  askBeforeLeaving?: boolean
+  /** Other buttons, under the main one. */
+  footer?: ReactNode
+  children: ReactNode | ((submit: () => void) => ReactNode)
+}
+
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  submitLabel = 'Save',
+  onSubmit,
+  askBeforeLeaving = true,
+  footer,
+  children,
+  ...header
+}: Props<Input, Output>) {
+  const { submit, failure, isSubmitting, isDirty } = useSubmit(form, onSubmit)
+  const navigation = useNavigation()
+  usePreventRemove(askBeforeLeaving && isDirty && !isSubmitting, async ({ data }) => {
+    const question = { title: 'Discard changes?', message: 'What you typed hasn’t been saved.' }
+    if (await confirm({ ...question, yes: 'Discard', no: 'Keep editing', destructive: true }))
+      navigation.dispatch(data.action)
+  })
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        {...header}
+        footer={
+          <Stack grow gap="sm">
+            {failure && <Notice tone="bad" message={failure.message} />}
+            <Button
+              label={failure && !failure.refused ? 'Retry' : submitLabel}
+              busy={isSubmitting}
+              onPress={submit}
+            />
+            {footer}
+          </Stack>
+        }
+      >
+        {typeof children === 'function' ? children(submit) : children}
+      </Screen>
+    </FormProvider>
+  )
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen'
+
+export function AccountScreen() {
+  return (
+    <Screen title="Account" back={false}>
+      {null}
+    </Screen>
+  )
+}

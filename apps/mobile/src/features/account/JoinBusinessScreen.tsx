@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen'
+
+export function JoinBusinessScreen() {
+  return (
+    <Screen title="Join" back={false}>
+      {null}
+    </Screen>
+  )
+}

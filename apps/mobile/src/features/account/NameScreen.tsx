@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen'
+
+export function NameScreen() {
+  return (
+    <Screen title="Your name" back={false}>
+      {null}
+    </Screen>
+  )
+}

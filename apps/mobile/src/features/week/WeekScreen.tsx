@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen'
+
+export function WeekScreen() {
+  return (
+    <Screen title="Week" back={false}>
+      {null}
+    </Screen>
+  )
+}

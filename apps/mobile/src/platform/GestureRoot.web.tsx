@@ -1,0 +1,2 @@
+// Nothing on the web needs the gesture library, and it would double the first download.
+export { Fragment as GestureRoot } from 'react'

@@ -1,0 +1,35 @@
+import { defaultBrandColor } from '@business-day/shared'
+import { createContext, use, useMemo, type ReactNode } from 'react'
+import { StyleSheet, useColorScheme } from 'react-native'
+import { paletteFor, type Palette } from './colors'
+
+const PaletteContext = createContext(paletteFor(defaultBrandColor, false))
+
+export function ThemeProvider({
+  brandColor = defaultBrandColor,
+  children,
+}: {
+  brandColor?: string
+  children: ReactNode
+}) {
+  const isDark = useColorScheme() === 'dark'
+  const palette = useMemo(() => paletteFor(brandColor, isDark), [brandColor, isDark])
+  return <PaletteContext value={palette}>{children}</PaletteContext>
+}
+
+export const useColors = () => use(PaletteContext)
+
+/** Makes a `useStyles` hook whose sheet is built once for each palette. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  define: (colors: Palette) => Styles,
+) {
+  const sheets = new WeakMap<Palette, Styles>()
+  const sheetFor = (colors: Palette) => {
+    const sheet = sheets.get(colors) ?? StyleSheet.create(define(colors))
+    sheets.set(colors, sheet)
+    return sheet
+  }
+  return function useStyles() {
+    return sheetFor(useColors())
+  }
+}
