@@ -17,13 +17,14 @@ export const swcOptions = {
   },
 } as const
 
-export async function bundleApi(entry: string, outdir: string): Promise<void> {
+/** Splitting keeps rarely used libraries out of memory, but the entry must then load reflect-metadata first. */
+async function bundleApi(entry: string, outdir: string, splitting: boolean): Promise<void> {
   await rm(outdir, { recursive: true, force: true })
   await build({
     entryPoints: [join(api, entry)],
     outdir,
     bundle: true,
-    splitting: true,
+    splitting,
     platform: 'node',
     format: 'esm',
     target: 'node20',
@@ -49,6 +50,6 @@ export async function bundleApi(entry: string, outdir: string): Promise<void> {
   await cp(join(api, 'migrations'), join(outdir, 'migrations'), { recursive: true })
 }
 
-export const buildServer = () => bundleApi('src/cli.ts', join(root, 'dist/server'))
+export const buildServer = () => bundleApi('src/cli.ts', join(root, 'dist/server'), true)
 
-export const buildStandIn = () => bundleApi('test/stand-in.ts', join(root, 'dist/stand-in'))
+export const buildStandIn = () => bundleApi('test/stand-in.ts', join(root, 'dist/stand-in'), false)
