@@ -14,4 +14,6 @@ export const limits = {
   repeatYears: 2,
   draftChars: 4000,
   checkInBatch: 100,
+  idsInQuery: 100,
+  liveWaitSeconds: 10,
 } as const

@@ -6,6 +6,12 @@ import { roles } from '../permissions'
 
 export const id = z.guid('Choose one.').toLowerCase()
 
+/** Ids in a query string, joined by commas. */
+export const idList = z
+  .string('Join the ids with commas.')
+  .transform((joined) => joined.split(',').filter(Boolean))
+  .pipe(z.array(id).max(limits.idsInQuery, `Name at most ${limits.idsInQuery} at a time.`))
+
 export const text = (max: number) =>
   z.string('Enter some text.').trim().max(max, `Use at most ${max} characters.`)
 

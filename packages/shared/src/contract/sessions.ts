@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { localInstant } from './fields'
+import { idList, list, localInstant } from './fields'
 import { route } from './route'
 
 export const sessionSummary = z.object({
@@ -57,6 +57,7 @@ export const rosterRow = z.object({
 })
 export type RosterRow = z.infer<typeof rosterRow>
 
+/** The roster keeps cancelled rows, so that their codes get the right answer offline. No count does. */
 export const sessionDetail = sessionSummary.extend({ roster: z.array(rosterRow) })
 export type SessionDetail = z.infer<typeof sessionDetail>
 
@@ -67,5 +68,20 @@ export const sessionRoutes = {
     summary: 'A session and its roster, from one snapshot',
     access: 'viewSessions',
     reply: sessionDetail,
+  }),
+  rosters: route({
+    method: 'GET',
+    path: '/rosters',
+    summary: 'Today’s and tomorrow’s rosters, or those of `ids` that the caller may see',
+    access: 'viewSessions',
+    query: z.object({ ids: idList.optional() }),
+    reply: list(sessionDetail),
+  }),
+  lookUpBooking: route({
+    method: 'GET',
+    path: '/bookings/:id',
+    summary: 'Whose a scanned code is. For others’ classes an instructor gets 403 `wrongSession`',
+    access: 'viewSessions',
+    reply: rosterRow.extend({ id: z.string(), sessionId: z.string(), session: sessionDetail }),
   }),
 }
