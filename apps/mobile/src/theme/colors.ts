@@ -18,6 +18,7 @@ const light = {
   bad: '#A3231B',
   badFill: '#FCE3E1',
   bar: '#2F2A2C',
+  arrived: '#1E7F48',
 }
 
 const dark: typeof light = {
@@ -35,6 +36,7 @@ const dark: typeof light = {
   bad: '#FFB0A8',
   badFill: '#451C19',
   bar: '#453E41',
+  arrived: '#5CC585',
 }
 
 const fixed = {

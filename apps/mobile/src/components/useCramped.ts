@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native'
+
+const ROOMY_FROM = 290
+
+/** Whether the text is so large for the screen that side-by-side parts have to stack. */
+export function useCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions()
+  return width / fontScale < ROOMY_FROM
+}
