@@ -2,7 +2,7 @@ import { Router } from 'express'
 import staticFiles from 'express-static-gzip'
 
 /** The server's own top-level paths. Any other page is a screen of the app. */
-const serverPaths = /^\/(api|c|book|\.well-known)(\/|$)/
+export const serverPaths = /^\/(api|c|book|\.well-known)(\/|$)/
 
 const hashedName = /[.-][0-9a-f]{32}[.@]/
 

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactNode } from 'react'
 import { Platform } from 'react-native'
 import { loadAccount, openMembership, useAccount } from '@/api/account'
+import { watchForUpdates } from '@/platform/appUpdates'
 import { DialogHost } from '@/platform/dialogs'
 import { GestureRoot } from '@/platform/GestureRoot'
 import { fonts, ThemeProvider } from '@/theme'
@@ -16,6 +17,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const userId = useAccount(({ me }) => me?.user.id)
   const brandColor = useAccount((account) => openMembership(account)?.business.brandColor)
   useEffect(() => void loadAccount().then(() => setAccountLoaded(true)), [])
+  useEffect(() => watchForUpdates(), [])
 
   // A browser swaps a font in when it comes. A phone has to have it first.
   if (!accountLoaded || !(fontsLoaded || fontsFailed || Platform.OS === 'web')) return null
