@@ -155,6 +155,15 @@ CREATE TABLE "issues" (
 	CONSTRAINT "issues_businessId_id_unique" UNIQUE("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "customer_links" (
+	"token" text PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	CONSTRAINT "customer_links_targetId_unique" UNIQUE("target_id")
+);
+--> statement-breakpoint
 CREATE TABLE "locations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -173,6 +182,8 @@ CREATE TABLE "payment_requests" (
 	"description" text NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"provider_ref" text,
+	"test" boolean DEFAULT false NOT NULL,
+	"declines" integer DEFAULT 0 NOT NULL,
 	"created_by" uuid,
 	"created_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
@@ -292,6 +303,8 @@ ALTER TABLE "form_templates" ADD CONSTRAINT "form_templates_business_id_business
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_reported_by_fk" FOREIGN KEY ("business_id","reported_by") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_links" ADD CONSTRAINT "customer_links_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_links" ADD CONSTRAINT "customer_links_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -334,6 +347,7 @@ CREATE INDEX "form_requests_unsigned" ON "form_requests" USING btree ("business_
 CREATE INDEX "idempotency_keys_business_id_index" ON "idempotency_keys" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "issues_business_id_status_index" ON "issues" USING btree ("business_id","status");--> statement-breakpoint
+CREATE INDEX "customer_links_customer_id_index" ON "customer_links" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "payment_requests_customer_id_index" ON "payment_requests" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "payment_requests_booking_id_index" ON "payment_requests" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "entitlements_customer_id_index" ON "entitlements" USING btree ("customer_id");--> statement-breakpoint

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common'
+import { BookingLinkController } from './booking-link.controller'
+import { BookingLinkService } from './booking-link.service'
 
-@Module({})
+@Module({ controllers: [BookingLinkController], providers: [BookingLinkService] })
 export class BookingLinkModule {}

@@ -1,4 +1,5 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import type { PaymentStatus } from '@business-day/shared'
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { userId } from '../auth/auth.tables'
 import { bookings } from '../bookings/bookings.tables'
 import { tenantColumns } from '../businesses/businesses.tables'
@@ -15,8 +16,11 @@ export const paymentRequests = pgTable(
     bookingId: uuid(),
     amountMinor: integer().notNull(),
     description: text().notNull(),
-    status: text().$type<'pending' | 'paid' | 'failed' | 'expired'>().notNull().default('pending'),
+    status: text().$type<PaymentStatus>().notNull().default('pending'),
     providerRef: text(),
+    test: boolean().notNull().default(false),
+    /** Tries that were declined. With the id, it names the next try to the provider. */
+    declines: integer().notNull().default(0),
     createdBy: userId(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
