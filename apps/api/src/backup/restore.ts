@@ -1,0 +1,90 @@
+import { createReadStream } from 'node:fs'
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { createInterface } from 'node:readline'
+import { pipeline } from 'node:stream'
+import { createGunzip } from 'node:zlib'
+import { StartupError } from '../core/settings'
+import type { Database } from '../database/database'
+import { batch, header } from './format'
+import { migrationsIn, tablesOf } from './tables'
+
+async function* read(path: string) {
+  try {
+    const input = pipeline(createReadStream(path), createGunzip(), () => {})
+    let schema: typeof header | typeof batch = header
+    for await (const line of createInterface({ input })) {
+      yield schema.parse(JSON.parse(line))
+      schema = batch
+    }
+  } catch (error) {
+    const missing = (error as NodeJS.ErrnoException).code === 'ENOENT'
+    throw new StartupError(
+      missing
+        ? `${path} doesn’t exist.`
+        : `${path} isn’t a whole Business Day backup. Nothing was restored.`,
+    )
+  }
+}
+
+/** A copy of the migrations that ends where the backup's database did. */
+async function migrationsUpTo(count: number, migrations: string): Promise<string> {
+  const journalIn = (folder: string) => join(folder, 'meta/_journal.json')
+  const journal = JSON.parse(await readFile(journalIn(migrations), 'utf8')) as {
+    entries: unknown[]
+  }
+  if (count > journal.entries.length)
+    throw new StartupError('This backup is from a newer Business Day. Upgrade, then restore it.')
+  const folder = await mkdtemp(join(tmpdir(), 'business-day-migrations-'))
+  await cp(migrations, folder, { recursive: true })
+  await writeFile(
+    journalIn(folder),
+    JSON.stringify({ ...journal, entries: journal.entries.slice(0, count) }),
+  )
+  return folder
+}
+
+async function load(db: Database, path: string, migrationCount: number): Promise<void> {
+  const { rows: people } = await db.run('select id from users limit 1')
+  if (people.length > 0 || (await migrationsIn(db)) !== migrationCount) {
+    throw new StartupError(
+      'That database is in use already. Restore into a new DATA_DIR or an empty PostgreSQL database.',
+    )
+  }
+  const tables = await tablesOf(db)
+  for await (const line of read(path)) {
+    if (!('table' in line)) continue
+    const table = tables.find(({ name }) => name === line.table)
+    if (!table)
+      throw new StartupError(
+        `The backup has a table that this version doesn’t know: ${line.table}.`,
+      )
+    await db.run(
+      `insert into ${table.name} (${table.columns}) overriding system value
+       select ${table.columns} from jsonb_populate_recordset(null::${table.name}, $1::text::jsonb)`,
+      [JSON.stringify(line.rows)],
+    )
+  }
+  const { rows: counters } = await db.run(`
+    select format('select setval(%L, max(%I)) from %I', pg_get_serial_sequence(table_name, column_name), column_name, table_name) as statement
+    from information_schema.columns
+    where table_schema = 'public' and (column_default like 'nextval(%' or is_identity = 'YES')`)
+  for (const { statement } of counters as { statement: string }[]) await db.run(statement)
+}
+
+/** Fills an empty database of either kind, wholly or not at all. Its next start migrates it on. */
+export async function restore(
+  path: string,
+  migrations: string,
+  open: (migrations: string) => Promise<Database>,
+): Promise<void> {
+  const lines = read(path)
+  const first = header.safeParse((await lines.next()).value)
+  await lines.return()
+  if (!first.success) throw new StartupError(`${path} is empty.`)
+
+  const folder = await migrationsUpTo(first.data.migrations, migrations)
+  const db = await open(folder).finally(() => rm(folder, { recursive: true }))
+  await db.transaction(() => load(db, path, first.data.migrations)).finally(() => db.engine.close())
+}
