@@ -9,6 +9,16 @@ function ask(command, input) {
 const BOUNDARY = 'stand-in-boundary'
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms))
 
+const HELD_MS = 10_000
+let heldPolls = []
+
+/** A poll that the API held would block the test, so it is held here until the next write. */
+const holdPoll = () =>
+  new Promise((release) => {
+    heldPolls.push(release)
+    setTimeout(release, HELD_MS)
+  })
+
 /** Does what the phone's network layer does with a form: reads each `{ uri }` part from its file. */
 function encodeForm(form) {
   const parts = [...form.entries()].flatMap(([name, value]) => {
@@ -37,6 +47,7 @@ export const standIn = {
 
   reset() {
     Object.assign(this, { faults: [], calls: [], files: new Map(), phoneAheadMs: 0 })
+    heldPolls = []
     return ask('reset')
   },
   delay: (ms, match = /./) => standIn.faults.push({ match, delayMs: ms }),
@@ -51,7 +62,10 @@ export const standIn = {
 
   mail: () => ask('mail'),
   sql: (text, values) => ask('sql', { text, values }),
-  request: (request) => ask('request', { ...request, now: Date.now() - standIn.phoneAheadMs }),
+  request(request) {
+    if (request.method !== 'GET') for (const release of heldPolls.splice(0)) setTimeout(release)
+    return ask('request', { ...request, now: Date.now() - standIn.phoneAheadMs })
+  },
 
   /** Signs a demo user in on another phone, which no fault reaches. Calls throw on a refusal. */
   colleague(login, businessName = 'Riverside Studio') {
@@ -90,6 +104,12 @@ export const standIn = {
     const method = config.method.toUpperCase()
     const call = `${method} ${config.url}`
     standIn.calls.push(call)
+    if (call === 'GET /live') {
+      config.params = { ...config.params, wait: 0 }
+      const url = axios.getUri({ ...config, baseURL: '/api' })
+      const { text } = standIn.request({ method, url, headers: config.headers.toJSON() })
+      if (!JSON.parse(text).changed) await holdPoll()
+    }
     const fault = Object.assign({}, ...standIn.faults.filter(({ match }) => match.test(call)))
     if (fault.delayMs) {
       await pause(Math.min(fault.delayMs, config.timeout))

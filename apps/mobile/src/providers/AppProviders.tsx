@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react'
 import { Platform } from 'react-native'
 import { loadAccount, openMembership, useAccount } from '@/api/account'
 import { watchForUpdates } from '@/platform/appUpdates'
+import { loadConnection } from '@/api/connection'
 import { DialogHost } from '@/platform/dialogs'
 import { GestureRoot } from '@/platform/GestureRoot'
 import { fonts, ThemeProvider } from '@/theme'
@@ -16,7 +17,10 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontsFailed] = useFonts(fonts)
   const userId = useAccount(({ me }) => me?.user.id)
   const brandColor = useAccount((account) => openMembership(account)?.business.brandColor)
-  useEffect(() => void loadAccount().then(() => setAccountLoaded(true)), [])
+  useEffect(
+    () => void Promise.all([loadAccount(), loadConnection()]).then(() => setAccountLoaded(true)),
+    [],
+  )
   useEffect(() => watchForUpdates(), [])
 
   // A browser swaps a font in when it comes. A phone has to have it first.

@@ -1,0 +1,3 @@
+export { confirmSignOut } from './confirmSignOut'
+export { SyncBanner } from './SyncBanner'
+export { buzz, useCheckInTap, useUndoTap } from './useCheckInTap'
