@@ -1,8 +1,17 @@
-import type { BookingStatus, PaidWith } from '@business-day/shared'
+import type { BookingStatus, HistoryEntry, PaidWith } from '@business-day/shared'
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import {
+  bigserial,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { userId } from '../auth/auth.tables'
-import { tenantColumns } from '../businesses/businesses.tables'
+import { businessId, tenantColumns } from '../businesses/businesses.tables'
 import { customers } from '../customers/customers.tables'
 import { instant, pointsAt, tenantKey } from '../database/columns'
 import { entitlements } from '../products/products.tables'
@@ -42,4 +51,23 @@ export const bookings = pgTable(
       .on(t.sessionId, t.customerId)
       .where(sql`${t.status} in ('booked', 'checkedIn')`),
   ],
+)
+
+export type BookingRow = typeof bookings.$inferSelect
+
+/** What was done to a booking, other than checking in. */
+export const bookingEvents = pgTable(
+  'booking_events',
+  {
+    id: bigserial({ mode: 'number' }).primaryKey(),
+    businessId: businessId(),
+    bookingId: uuid().notNull(),
+    kind: text().$type<HistoryEntry['kind']>().notNull(),
+    /** Names sessions and credits, never the customer, so it outlives their deletion. */
+    detail: text().notNull().default(''),
+    byUserId: userId(),
+    byCustomer: boolean().notNull().default(false),
+    at: instant().notNull(),
+  },
+  (t) => [pointsAt(t.businessId, t.bookingId, bookings), index().on(t.bookingId)],
 )

@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common'
+import { BookingsModule } from '../bookings/bookings.module'
+import { ProductsModule } from '../products/products.module'
+import { SessionsModule } from '../sessions/sessions.module'
+import { WaitingListController } from './waiting-list.controller'
+import { WaitingListService } from './waiting-list.service'
 
-@Module({})
+@Module({
+  imports: [BookingsModule, ProductsModule, SessionsModule],
+  controllers: [WaitingListController],
+  providers: [WaitingListService],
+})
 export class WaitingListModule {}
