@@ -202,6 +202,15 @@ CREATE TABLE "payment_requests" (
 	CONSTRAINT "payment_requests_businessId_id_unique" UNIQUE("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "pictures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"data" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entitlements" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -325,6 +334,7 @@ ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_created_by_users
 ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_booking_id_fk" FOREIGN KEY ("business_id","booking_id") REFERENCES "public"."bookings"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pictures" ADD CONSTRAINT "pictures_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +375,7 @@ CREATE INDEX "issues_business_id_status_index" ON "issues" USING btree ("busines
 CREATE INDEX "customer_links_customer_id_index" ON "customer_links" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "payment_requests_customer_id_index" ON "payment_requests" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "payment_requests_booking_id_index" ON "payment_requests" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "pictures_business_id_owner_id_index" ON "pictures" USING btree ("business_id","owner_id");--> statement-breakpoint
 CREATE INDEX "entitlements_customer_id_index" ON "entitlements" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "session_staff_user_id_index" ON "session_staff" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_business_id_starts_at_index" ON "sessions" USING btree ("business_id","starts_at");--> statement-breakpoint

@@ -51,3 +51,10 @@ export const can = (role: Role, permission: Permission) => scopeOf(role, permiss
 /** Whether `role` may invite, promote to, or remove someone who holds `target`. */
 export const mayManageRole = (role: Role, target: Role) =>
   can(role, target === 'owner' || target === 'manager' ? 'ownBusiness' : 'setup')
+
+export const rolesManagedBy = (role: Role) => roles.filter((target) => mayManageRole(role, target))
+
+export const mayUpdateIssue = (
+  who: { role: Role; userId: string },
+  issue: { reportedBy: string },
+) => scopeOf(who.role, 'updateIssues') === 'all' || issue.reportedBy === who.userId

@@ -1,8 +1,10 @@
 import { defaultBrandColor, fold, type Business, type businessInput } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
+import { eq } from 'drizzle-orm'
 import type { z } from 'zod'
 import { Clock } from '../core/clock'
-import { found } from '../core/errors'
+import { found, invalid } from '../core/errors'
+import { Events } from '../core/events'
 import { newCode } from '../core/secrets'
 import { Database } from '../database/database'
 import { locations } from '../locations/locations.tables'
@@ -23,6 +25,7 @@ export class BusinessesService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly events: Events,
   ) {}
 
   async create(ownerId: string, input: z.output<typeof businessInput>): Promise<Business> {
@@ -42,5 +45,19 @@ export class BusinessesService {
       .values({ businessId: business.id, userId: ownerId, role: 'owner' })
     await this.db.orm.insert(locations).values({ businessId: business.id, name: 'Main room' })
     return business
+  }
+
+  /** Every row of a business cascades from this one, its idempotency records too. */
+  erase(businessId: string, typedName: string): Promise<void> {
+    const thisOne = eq(businesses.id, businessId)
+    return this.db.transaction(async () => {
+      const { name } = found(
+        await this.db.orm.select().from(businesses).where(thisOne).for('update'),
+        'business',
+      )
+      if (fold(typedName) !== fold(name)) throw invalid('name', `Type “${name}” to confirm.`)
+      await this.events.emit('businessDeleted', { businessId })
+      await this.db.orm.delete(businesses).where(thisOne)
+    })
   }
 }

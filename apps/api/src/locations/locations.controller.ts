@@ -11,4 +11,14 @@ export class LocationsController {
   async list({ actor }: Call<typeof routes.listLocations>) {
     return { items: await this.locations.list(actor.businessId) }
   }
+
+  @Handle(routes.createLocation)
+  create({ actor, body }: Call<typeof routes.createLocation>) {
+    return this.locations.create(actor.businessId, body.name)
+  }
+
+  @Handle(routes.updateLocation)
+  update({ actor, params, body }: Call<typeof routes.updateLocation>) {
+    return this.locations.update(actor.businessId, params.id, body)
+  }
 }

@@ -1,8 +1,10 @@
 import { Module } from '@nestjs/common'
+import { SessionVersionsModule } from '../sessions/session-versions'
 import { LocationsController } from './locations.controller'
 import { LocationsService } from './locations.service'
 
 @Module({
+  imports: [SessionVersionsModule],
   controllers: [LocationsController],
   providers: [LocationsService],
   exports: [LocationsService],

@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common'
+import { PicturesController } from './pictures.controller'
+import { PicturesService } from './pictures.service'
 
-@Module({})
+@Module({
+  controllers: [PicturesController],
+  providers: [PicturesService],
+  exports: [PicturesService],
+})
 export class PicturesModule {}

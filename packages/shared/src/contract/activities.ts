@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { limits } from '../limits'
 import { durationMin, list, name, priceMinor, text } from './fields'
+import { pictureUpload } from './pictures'
 import { route } from './route'
 
 export const activity = z.object({
@@ -21,6 +22,10 @@ export const activityInput = z.object({
   description: text(limits.draftChars).optional(),
 })
 
+export const activityChanges = activityInput
+  .extend({ active: z.boolean('Choose yes or no.') })
+  .partial()
+
 export const activityRoutes = {
   listActivities: route({
     method: 'GET',
@@ -35,6 +40,30 @@ export const activityRoutes = {
     summary: 'Add an activity',
     access: 'setup',
     body: activityInput,
+    reply: activity,
+  }),
+  updateActivity: route({
+    method: 'PATCH',
+    path: '/activities/:id',
+    summary: 'Edit, archive or restore an activity',
+    access: 'setup',
+    body: activityChanges,
+    reply: activity,
+  }),
+  setActivityPicture: route({
+    method: 'PUT',
+    path: '/activities/:id/picture',
+    summary: 'Set an activity’s picture',
+    access: 'setup',
+    ownTransactions: true,
+    upload: pictureUpload,
+    reply: activity,
+  }),
+  removeActivityPicture: route({
+    method: 'DELETE',
+    path: '/activities/:id/picture',
+    summary: 'Remove an activity’s picture',
+    access: 'setup',
     reply: activity,
   }),
 }

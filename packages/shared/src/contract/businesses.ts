@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { isCurrency } from '../rules/money'
-import { name, requiredText, text } from './fields'
+import { done, name, requiredText, text } from './fields'
+import { pictureUpload } from './pictures'
 import { route } from './route'
 
 export const business = z.object({
@@ -24,6 +25,18 @@ export const businessInput = z.object({
   country: text(2).toUpperCase().optional(),
 })
 
+export const businessChanges = businessInput
+  .extend({
+    brandColor: text(7)
+      .toUpperCase()
+      .regex(/^#[0-9A-F]{6}$/, 'Choose a colour such as #6E2440.'),
+    /** Accepts what a 409 `needsConfirming` said a new currency or time zone would do. */
+    confirm: z.boolean('Choose yes or no.'),
+  })
+  .partial()
+
+export const businessDeletion = z.object({ name })
+
 export const businessRoutes = {
   createBusiness: route({
     method: 'POST',
@@ -42,5 +55,39 @@ export const businessRoutes = {
       timeZones: z.array(z.object({ name: z.string(), country: z.string().nullable() })),
       countries: z.array(z.object({ code: z.string(), name: z.string() })),
     }),
+  }),
+  updateBusiness: route({
+    method: 'PATCH',
+    path: '/business',
+    summary: 'Change the business’s details or colour',
+    access: 'setup',
+    body: businessChanges,
+    reply: business,
+  }),
+  setLogo: route({
+    method: 'PUT',
+    path: '/business/logo',
+    summary: 'Set the logo',
+    access: 'setup',
+    ownTransactions: true,
+    upload: pictureUpload,
+    reply: business,
+  }),
+  removeLogo: route({
+    method: 'DELETE',
+    path: '/business/logo',
+    summary: 'Remove the logo',
+    access: 'setup',
+    reply: business,
+  }),
+  deleteBusiness: route({
+    method: 'POST',
+    path: '/business/delete',
+    summary: 'Erase the business and all it holds, confirmed by its name',
+    access: 'ownBusiness',
+    ownTransactions: true,
+    status: 200,
+    body: businessDeletion,
+    reply: done,
   }),
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { membership } from './auth'
-import { list, localInstant, role } from './fields'
+import { done, list, localInstant, role } from './fields'
 import { route } from './route'
 
 export const staffMember = z.object({ userId: z.string(), name: z.string(), role })
@@ -16,6 +16,42 @@ export const staffRoutes = {
     summary: 'Everyone who works here',
     access: 'member',
     reply: list(staffMember),
+  }),
+  changeRole: route({
+    method: 'PATCH',
+    path: '/staff/:userId',
+    summary: 'Change someone’s role',
+    access: 'setup',
+    body: z.object({ role }),
+    reply: staffMember,
+  }),
+  removeStaff: route({
+    method: 'DELETE',
+    path: '/staff/:userId',
+    summary: 'End someone’s access and unassign their future sessions',
+    access: 'setup',
+    reply: done,
+  }),
+  leaveBusiness: route({
+    method: 'DELETE',
+    path: '/membership',
+    summary: 'Leave the business',
+    access: 'member',
+    reply: done,
+  }),
+  listInvites: route({
+    method: 'GET',
+    path: '/invites',
+    summary: 'Unused invites, for the roles that the caller may invite',
+    access: 'setup',
+    reply: list(invite),
+  }),
+  revokeInvite: route({
+    method: 'DELETE',
+    path: '/invites/:id',
+    summary: 'Revoke an unused invite',
+    access: 'setup',
+    reply: done,
   }),
   createInvite: route({
     method: 'POST',
