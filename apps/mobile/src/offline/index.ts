@@ -5,3 +5,5 @@ export { useDayRosters, useRoster, useToday, useWeek, type SavedRead } from './r
 export { signOut, unsentCount } from './signOut'
 export { useDoor } from './useDoor'
 export { useSyncStatus, type SyncStatus } from './useSyncStatus'
+export { useProblems, useWaiting } from './useQueue'
+export type { Problem } from './engine/problems'

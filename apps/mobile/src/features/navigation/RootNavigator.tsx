@@ -22,6 +22,9 @@ export function RootNavigator() {
         <Stack.Screen name="(auth)/businesses" />
         <Stack.Screen name="(auth)/create-business" />
         <Stack.Screen name="(auth)/join-business" />
+        {/* Someone who has lost their only business can still see what didn't sync. */}
+        <Stack.Screen name="waiting" />
+        <Stack.Screen name="couldnt-sync" />
       </Stack.Protected>
     </Stack>
   )

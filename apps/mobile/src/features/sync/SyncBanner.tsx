@@ -21,7 +21,7 @@ function Strip({ tone, icon, title, detail, href }: StripProps) {
   return (
     <Tappable
       aria-label={detail ? `${title}, ${detail}` : title}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={[styles.strip, { backgroundColor: colors[`${tone}Fill`] }]}
     >
       <Icon name={icon} color={tone} />
@@ -40,32 +40,35 @@ function Strip({ tone, icon, title, detail, href }: StripProps) {
   )
 }
 
+export function ConnectionStrip({ sessionId }: { sessionId?: string }) {
+  const { online, waiting, updatedAt } = useSyncStatus(sessionId)
+  const words = [!online && 'Offline', waiting > 0 && `${waiting} waiting`].filter(Boolean)
+  if (words.length === 0) return null
+  return (
+    <Strip
+      tone="warning"
+      icon={online ? 'time-outline' : 'cloud-offline-outline'}
+      title={words.join(' · ')}
+      detail={updatedAt && `updated ${whenOf(updatedAt, serverNow())}`}
+      href="/waiting"
+    />
+  )
+}
+
+export function CouldntSyncStrip({ count }: { count: number }) {
+  if (count === 0) return null
+  const title = `${count} couldn’t sync`
+  return <Strip tone="bad" icon="alert-circle-outline" title={title} href="/couldnt-sync" />
+}
+
 /** Draws nothing while all is well. With `sessionId`, the age shown is that roster's. */
 export function SyncBanner({ sessionId }: { sessionId?: string }) {
-  const { online, waiting, couldntSync, updatedAt } = useSyncStatus(sessionId)
-  const title = [!online && 'Offline', waiting > 0 && `${waiting} waiting`]
-    .filter(Boolean)
-    .join(' · ')
-  if (!title && couldntSync === 0) return null
+  const { online, waiting, couldntSync } = useSyncStatus()
+  if (online && waiting + couldntSync === 0) return null
   return (
     <Stack gap="sm" aria-live="polite">
-      {title ? (
-        <Strip
-          tone="warning"
-          icon={online ? 'time-outline' : 'cloud-offline-outline'}
-          title={title}
-          detail={updatedAt && `updated ${whenOf(updatedAt, serverNow())}`}
-          href="/waiting"
-        />
-      ) : null}
-      {couldntSync > 0 && (
-        <Strip
-          tone="bad"
-          icon="alert-circle-outline"
-          title={`${couldntSync} couldn’t sync`}
-          href="/couldnt-sync"
-        />
-      )}
+      <ConnectionStrip sessionId={sessionId} />
+      <CouldntSyncStrip count={couldntSync} />
     </Stack>
   )
 }

@@ -1,0 +1,1 @@
+export { CouldntSyncScreen as default } from '@/features/sync/CouldntSyncScreen'
