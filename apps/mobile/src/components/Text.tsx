@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps } from 'react-native'
 import { typography, useColors, type Palette } from '@/theme'
 
-export type ColorName = Exclude<keyof Palette, 'header'>
+export type ColorName = Exclude<keyof Palette, 'header' | 'spares'>
 
 interface Props extends TextProps {
   variant?: keyof typeof typography

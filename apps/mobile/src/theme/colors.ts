@@ -48,6 +48,8 @@ const fixed = {
   scanGood: '#1E7F48',
   scanBad: '#B3261E',
   clear: 'transparent',
+  /** For telling apart businesses whose brand colour is the same. */
+  spares: ['#8A5A12', '#1F6670', '#4B4A9E', '#4C6B1F'],
 }
 
 /** The palette for a brand colour, shaded as far as it takes for text on or in it to keep 4.5:1. */

@@ -1,0 +1,138 @@
+import { clockOf, decideCheckIn, type SessionSummary } from '@business-day/shared'
+import { replaceEqualDeep } from '@tanstack/react-query'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Avatar } from '@/components/Avatar'
+import { Button, IconButton } from '@/components/Button'
+import { Icon } from '@/components/Icon'
+import { Pill } from '@/components/Pill'
+import { Stack } from '@/components/Stack'
+import { Tappable } from '@/components/Tappable'
+import { Text } from '@/components/Text'
+import { useCramped } from '@/components/useCramped'
+import type { ShownRow } from '@/offline'
+import { spacing } from '@/theme'
+import { flagsOf, type Flag } from './flags'
+
+/** `moved` marks a booking that left for another session while its row was on screen. */
+export type Person = ShownRow & { moved?: boolean }
+
+/** A no-show is let back in from their menu, so that a stray tap can't do it. */
+export const offersCheckIn = (session: SessionSummary, { status, moved }: Person, now: number) =>
+  status === 'booked' &&
+  !moved &&
+  decideCheckIn(session, { sessionId: session.id, status }, now).outcome === 'checkedIn'
+
+interface Props {
+  person: Person
+  sessionId: string
+  currency: string
+  canCheckIn: boolean
+  /** Which session it is, in a list that mixes them. */
+  where?: string
+  onCheckIn: (sessionId: string, bookingId: string) => void
+  onOpen: (sessionId: string, bookingId: string) => void
+}
+
+function Status({ person: { status, checkInAt, waitingToSend, moved } }: { person: Person }) {
+  if (moved) return <Pill label="Moved" icon="arrow-forward" />
+  if (status === 'cancelled') return <Pill label="Cancelled" tone="bad" icon="close" />
+  if (status === 'noShow') return <Pill label="No-show" tone="warning" icon="remove" />
+  if (status === 'booked') return <Pill label="Booked" icon="ticket-outline" />
+  return (
+    <Pill
+      label={checkInAt ? `In ${clockOf(checkInAt)}` : 'In'}
+      tone="good"
+      icon={waitingToSend ? 'time-outline' : 'checkmark'}
+    />
+  )
+}
+
+function FlagLine({ flags }: { flags: Flag[] }) {
+  const joined = (tone: Flag['tone']) =>
+    flags.flatMap((flag) => (flag.tone === tone ? flag.label : [])).join(' · ')
+  const [warnings, facts] = [joined('warning'), joined('quiet')]
+  return (
+    <Stack row gap="xs">
+      {warnings ? <Icon name="alert-circle" size={14} color="warning" /> : null}
+      <Text
+        variant="small"
+        color="quiet"
+        numberOfLines={useCramped() ? 4 : 1}
+        style={styles.shrink}
+      >
+        {warnings ? (
+          <Text variant="label" color="warning">
+            {warnings}
+          </Text>
+        ) : null}
+        {warnings && facts ? ` · ${facts}` : facts}
+      </Text>
+    </Stack>
+  )
+}
+
+function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen }: Props) {
+  const cramped = useCramped()
+  const { name, bookingId } = person
+  const flags = flagsOf(person, currency)
+  if (person.waitingToSend) flags.unshift({ label: 'Waiting to send', tone: 'quiet' })
+  const open = () => onOpen(sessionId, bookingId)
+  return (
+    <View role="group" aria-label={name} style={[styles.row, cramped && styles.stacked]}>
+      <Tappable
+        aria-label={[name, where, ...flags.map(({ label }) => label)].filter(Boolean).join(', ')}
+        disabled={person.moved}
+        onPress={open}
+        style={[styles.who, !cramped && styles.grow]}
+      >
+        {!cramped && <Avatar name={name} />}
+        <Stack grow gap="none">
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          {where ? <Text variant="small">{where}</Text> : null}
+          <FlagLine flags={flags} />
+        </Stack>
+      </Tappable>
+      {canCheckIn ? (
+        <Button
+          label="Check in"
+          aria-label={`Check in ${name}`}
+          kind="outline"
+          onPress={() => onCheckIn(sessionId, bookingId)}
+        />
+      ) : (
+        <Stack row gap="none" style={styles.status}>
+          <Status person={person} />
+          <IconButton
+            label={`More for ${name}`}
+            icon="ellipsis-vertical"
+            disabled={person.moved}
+            onPress={open}
+            style={styles.more}
+          />
+        </Stack>
+      )}
+    </View>
+  )
+}
+
+/** A roster arrives whole with each change, so rows are compared by content and only changed ones draw. */
+export const PersonRow = memo(Row, (before, after) => replaceEqualDeep(before, after) === before)
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 62,
+    paddingVertical: spacing.sm,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  who: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  status: { justifyContent: 'space-between' },
+  more: { marginRight: -spacing.md },
+})

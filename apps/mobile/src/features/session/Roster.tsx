@@ -1,0 +1,145 @@
+import { matchesSearch, type BookingStatus } from '@business-day/shared'
+import { FlashList } from '@shopify/flash-list'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { useMembership } from '@/api/account'
+import { IconButton } from '@/components/Button'
+import { Divider } from '@/components/Card'
+import { Chips } from '@/components/Chips'
+import { SearchInput } from '@/components/Input'
+import { usePullToRefresh } from '@/components/Screen'
+import { Stack } from '@/components/Stack'
+import { Empty } from '@/components/States'
+import type { ShownSession } from '@/offline'
+import { radius, spacing, themedStyles } from '@/theme'
+import { offersCheckIn, PersonRow } from './PersonRow'
+import { useSteadyRows } from './useSteadyRows'
+
+const filters = {
+  all: {
+    name: 'All',
+    empty: 'Nobody is booked yet',
+    has: (status: BookingStatus) => status !== 'cancelled',
+  },
+  toCome: {
+    name: 'To come',
+    empty: 'Nobody left to come',
+    has: (status: BookingStatus) => status === 'booked',
+  },
+  in: {
+    name: 'In',
+    empty: 'Nobody is in yet',
+    has: (status: BookingStatus) => status === 'checkedIn',
+  },
+}
+type Filter = keyof typeof filters
+
+interface Props {
+  session: ShownSession
+  now: number
+  /** Rises when no finger can be on the list, so that rows may be put in order. */
+  tidied: number
+  onCheckIn: (sessionId: string, bookingId: string) => void
+  onOpen: (sessionId: string, bookingId: string) => void
+  onRefresh: () => Promise<unknown>
+}
+
+export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: Props) {
+  const styles = useStyles()
+  const { business, may } = useMembership()
+  const refreshControl = usePullToRefresh(onRefresh)
+  const [filter, setFilter] = useState<Filter>('all')
+  const [query, setQuery] = useState<string>()
+  const searching = query !== undefined
+  const rows = useSteadyRows(session.roster, [tidied, filter, query].join(), ({ name, status }) =>
+    searching ? filters.all.has(status) && matchesSearch(name, query) : filters[filter].has(status),
+  )
+  const options = Object.entries(filters).map(([value, { name, has }]) => ({
+    value: value as Filter,
+    label: `${name} ${session.roster.filter(({ status }) => has(status)).length}`,
+  }))
+  const mayAdd = may('book') && session.status === 'scheduled' && (searching || filter === 'all')
+
+  return (
+    <Stack grow gap="xs">
+      <Stack row gap="sm" style={styles.tools}>
+        <Stack grow>
+          {searching ? (
+            <SearchInput
+              label="Search this roster"
+              autoFocus
+              value={query}
+              onChangeText={setQuery}
+            />
+          ) : (
+            <Chips label="Show" options={options} value={filter} onChange={setFilter} />
+          )}
+        </Stack>
+        <IconButton
+          label={searching ? 'Close search' : 'Search'}
+          icon={searching ? 'close' : 'search'}
+          onPress={() => setQuery(searching ? undefined : '')}
+          style={styles.search}
+        />
+      </Stack>
+      {rows.length === 0 ? (
+        <Empty
+          icon={query ? 'search' : 'people-outline'}
+          title={query ? 'Nobody here by that name' : filters[searching ? 'all' : filter].empty}
+          hint={mayAdd ? 'Use Add booking for a walk-in or a new booking.' : undefined}
+        />
+      ) : (
+        <FlashList
+          // A new view starts from its top.
+          key={filter}
+          data={rows}
+          keyExtractor={({ bookingId }) => bookingId}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.list}
+          renderItem={({ item, index }) => (
+            <View
+              style={[
+                styles.line,
+                index === 0 && styles.first,
+                index === rows.length - 1 && styles.last,
+              ]}
+            >
+              {index > 0 && <Divider />}
+              <PersonRow
+                person={item}
+                sessionId={session.id}
+                currency={business.currency}
+                canCheckIn={offersCheckIn(session, item, now)}
+                onCheckIn={onCheckIn}
+                onOpen={onOpen}
+              />
+            </View>
+          )}
+        />
+      )}
+    </Stack>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  tools: { marginTop: -spacing.xs },
+  search: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  // Room to scroll the last row clear of the snackbar.
+  list: { paddingBottom: 64 },
+  line: {
+    paddingHorizontal: spacing.md,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}))

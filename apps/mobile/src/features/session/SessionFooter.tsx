@@ -1,0 +1,56 @@
+import { whyUnbookable, type SessionSummary } from '@business-day/shared'
+import { router } from 'expo-router'
+import { StyleSheet } from 'react-native'
+import { useMembership } from '@/api/account'
+import { Button } from '@/components/Button'
+import { spacing } from '@/theme'
+
+interface Props {
+  session: SessionSummary
+  now: number
+  onAdd: () => void
+  onWaitingList: () => void
+}
+
+export function SessionFooter({ session, now, onAdd, onWaitingList }: Props) {
+  const mayBook = useMembership().may('book')
+  const unbookable = whyUnbookable(session, now)
+  const offersWaitingList = mayBook && (unbookable?.code === 'full' || session.waiting > 0)
+  const fit = offersWaitingList && styles.third
+  return (
+    <>
+      {mayBook && (
+        <Button
+          grow
+          kind="outline"
+          icon="add"
+          label={offersWaitingList ? 'Add' : 'Add booking'}
+          aria-label="Add booking"
+          disabled={unbookable !== undefined}
+          onPress={onAdd}
+          style={fit}
+        />
+      )}
+      {offersWaitingList && (
+        <Button
+          grow
+          kind="outline"
+          label={session.waiting > 0 ? `Waiting list · ${session.waiting}` : 'Waiting list'}
+          onPress={onWaitingList}
+          style={fit}
+        />
+      )}
+      <Button
+        grow
+        icon="qr-code-outline"
+        label="Scan"
+        onPress={() => router.push(`/scan?sessionId=${session.id}`)}
+        style={fit}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  third: { flexBasis: 'auto', gap: spacing.xs, paddingHorizontal: 10 },
+})
