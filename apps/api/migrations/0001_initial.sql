@@ -101,6 +101,7 @@ CREATE TABLE "cover_requests" (
 	"from_user_id" uuid NOT NULL,
 	"to_user_id" uuid,
 	"status" text DEFAULT 'open' NOT NULL,
+	"for_time_off" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -12,7 +12,10 @@ export interface Happenings {
   /** Start, length or place changed for people who are already booked. */
   sessionRescheduled: { sessionId: string }
   sessionCancelled: { sessionId: string }
-  staffAssigned: { sessionId: string; userIds: string[] }
+  /** For a weekly repeat it is sent once a person, with their first session. */
+  staffAssigned: { sessionId: string; userIds: string[]; byUserId: string }
+  coverAsked: { coverRequestIds: string[]; byUserId: string }
+  coverAccepted: { sessionId: string; fromUserId: string; toUserId: string }
   staffRemoved: { userId: string }
   formSent: { formRequestId: string; customerId: string }
   paymentRequested: { paymentRequestId: string; customerId: string }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { boolean, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { tenantColumns } from '../businesses/businesses.tables'
 import { instant, pointsAt } from '../database/columns'
 import { sessions } from '../sessions/sessions.tables'
@@ -13,6 +13,8 @@ export const coverRequests = pgTable(
     fromUserId: uuid().notNull(),
     toUserId: uuid(),
     status: text().$type<'open' | 'accepted' | 'withdrawn'>().notNull().default('open'),
+    /** Opened by time off, and so closed again once that no longer overlaps the session. */
+    forTimeOff: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (t) => [

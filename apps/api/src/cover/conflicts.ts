@@ -1,0 +1,21 @@
+import { sql, type SQLWrapper } from 'drizzle-orm'
+import { assignedTo } from '../schedule/assigned-to'
+
+/** For a row of `sessions`: whether a person has time off while it runs. */
+export const isOff = (userId: string | SQLWrapper) => sql<boolean>`exists (
+  select from unavailability u
+  where u.business_id = sessions.business_id and u.user_id = ${userId}
+    and u.ends_at > sessions.starts_at and u.starts_at < sessions.ends_at
+)`
+
+/** For a row of `sessions`: selects what `whyIneligible` decides on. */
+export const conflictsOf = (userId: string | SQLWrapper) => ({
+  ownSession: assignedTo(userId),
+  timeOff: isOff(userId),
+  // In any business: one person can't be in two places.
+  teaching: sql<boolean>`exists (
+    select from session_staff s join sessions other on other.id = s.session_id
+    where s.user_id = ${userId} and other.status = 'scheduled'
+      and other.ends_at > sessions.starts_at and other.starts_at < sessions.ends_at
+  )`,
+})
