@@ -82,7 +82,7 @@ export class BookingChoices {
   async openTo(
     { businessId, timeZone }: Tenant,
     customerId: string,
-    { from, cursor }: OpenSessionsQuery,
+    { from, activityId, cursor }: OpenSessionsQuery,
   ): Promise<{ items: SessionSummary[]; next?: string }> {
     await readCustomer(this.db, businessId, customerId)
     const now = this.clock.now()
@@ -95,6 +95,7 @@ export class BookingChoices {
             eq(sessions.businessId, businessId),
             gt(sessions.endsAt, new Date(now)),
             from ? gte(sessions.startsAt, instantIn(from, timeZone)) : undefined,
+            activityId ? eq(sessions.activityId, activityId) : undefined,
             next ? after(next) : undefined,
             sql`not exists (
               select from bookings b

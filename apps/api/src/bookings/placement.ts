@@ -1,9 +1,9 @@
 import {
   can,
   choosePayment,
-  formatDayAndClock,
   givesNotice,
   paymentAfterMove,
+  sessionTitle,
   type PaymentChoice,
   type PaymentOption,
   type SessionSummary,
@@ -28,9 +28,6 @@ const chargeFor = ({ paidWith, entitlement, priceMinor }: PaymentOption) => ({
   entitlementId: entitlement?.id ?? null,
   creditSpent: paidWith === 'pack',
 })
-
-const titleOf = (session: SessionSummary) =>
-  `${session.activityName}, ${formatDayAndClock(session.start)}`
 
 /**
  * The three ways that somebody comes to hold a place. The caller has locked the sessions and the
@@ -59,7 +56,7 @@ export class Placement {
     const charge = await this.pay(tenant, session, customerId, choice, by)
     const booking = await this.store.insert(
       { businessId, sessionId: session.id, customerId, ...charge },
-      { kind: 'booked', by, detail: titleOf(session) },
+      { kind: 'booked', by, detail: sessionTitle(session) },
     )
     await this.settle(booking)
     await this.events.emit('bookingMade', { businessId, bookingId: booking.id, customerId })
@@ -82,7 +79,7 @@ export class Placement {
         status: 'booked',
         creditForfeited: booking.creditForfeited || !givesNotice(from, this.clock.now()),
       },
-      { kind: 'moved', by, detail: `From ${titleOf(from)} to ${titleOf(to)}` },
+      { kind: 'moved', by, detail: `From ${sessionTitle(from)} to ${sessionTitle(to)}` },
     )
     await this.settle(moved, from.id)
     const { businessId, id: bookingId, customerId } = moved
@@ -106,7 +103,7 @@ export class Placement {
         status: 'booked',
         cancelledAt: null,
       },
-      { kind: 'restored', by, detail: titleOf(session) },
+      { kind: 'restored', by, detail: sessionTitle(session) },
     )
     await this.settle(restored, booking.sessionId)
     return restored

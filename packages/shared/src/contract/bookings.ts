@@ -24,6 +24,13 @@ export const booking = z.object({
 })
 export type Booking = z.infer<typeof booking>
 
+export const bookingSummary = booking.extend({
+  customerName: z.string(),
+  session: sessionSummary,
+  cancelling: z.object({ returnsCredit: z.boolean(), message: z.string() }),
+})
+export type BookingSummary = z.infer<typeof bookingSummary>
+
 const paymentChoice = z.object({
   paidWith: z.enum(paidWith.options, 'Choose pack, pass, payment or free.').optional(),
   entitlementId: id.nullish(),
@@ -62,6 +69,7 @@ export type HistoryEntry = z.infer<typeof historyEntry>
 const openSessionsQuery = z.object({
   /** Leaves out sessions that start before this local date. */
   from: date.optional(),
+  activityId: id.optional(),
   cursor: text(80)
     .regex(/^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'Use a `next` from this list.')
     .optional(),
@@ -131,11 +139,7 @@ export const bookingRoutes = {
     path: '/bookings/:id/summary',
     summary: 'A booking with its customer and session, and what cancelling it now would do',
     access: 'book',
-    reply: booking.extend({
-      customerName: z.string(),
-      session: sessionSummary,
-      cancelling: z.object({ returnsCredit: z.boolean(), message: z.string() }),
-    }),
+    reply: bookingSummary,
   }),
   bookingHistory: route({
     method: 'GET',

@@ -22,6 +22,8 @@ const productTerms = z.object({
   priceMinor,
   credits: whole(1, 1000).nullish(),
   validDays: whole(1, 3660).nullish(),
+  /** False archives it: it is no longer sold. */
+  active: z.boolean('Use true or false.').optional(),
 })
 
 /** What is wrong with a product's credits, if anything. Only a pack counts them. */
@@ -37,7 +39,7 @@ export const productInput = productTerms
     if (message) context.addIssue({ code: 'custom', path: ['credits'], message })
   })
 
-export const productChanges = productTerms.extend({ active: z.boolean() }).partial()
+export const productChanges = productTerms.partial()
 
 /** A pack, pass or membership that a customer holds. */
 export const entitlement = z.object({

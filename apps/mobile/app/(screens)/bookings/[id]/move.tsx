@@ -1,0 +1,1 @@
+export { MoveBookingScreen as default } from '@/features/bookings/MoveBookingScreen'

@@ -1,0 +1,23 @@
+import type { Customer } from '@business-day/shared'
+import { Sheet } from '@/components/Sheet'
+import { showSnack } from '@/components/Snackbar'
+import { SellProduct } from './SellProduct'
+
+interface Props {
+  customer: Pick<Customer, 'id' | 'name'>
+  onClose: () => void
+}
+
+export function SellSheet({ customer, onClose }: Props) {
+  return (
+    <Sheet title="Sell a pack or pass" subtitle={`To ${customer.name}`} onClose={onClose}>
+      <SellProduct
+        customerId={customer.id}
+        onSold={({ name }) => {
+          onClose()
+          showSnack(`Sold ${name} to ${customer.name}`)
+        }}
+      />
+    </Sheet>
+  )
+}
