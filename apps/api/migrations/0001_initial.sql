@@ -112,7 +112,7 @@ CREATE TABLE "customers" (
 	"email" text,
 	"phone" text,
 	"notes" text DEFAULT '' NOT NULL,
-	"search_text" text NOT NULL,
+	"search_text" text collate "C" NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "customers_businessId_id_unique" UNIQUE("business_id","id")
@@ -127,6 +127,7 @@ CREATE TABLE "form_requests" (
 	"sent_at" timestamp with time zone NOT NULL,
 	"signed_at" timestamp with time zone,
 	"signed_name" text,
+	"signed_title" text,
 	"signed_body" text,
 	CONSTRAINT "form_requests_businessId_id_unique" UNIQUE("business_id","id")
 );
@@ -367,9 +368,11 @@ CREATE INDEX "check_in_events_booking_id_index" ON "check_in_events" USING btree
 CREATE INDEX "check_in_events_open_refusals" ON "check_in_events" USING btree ("business_id") WHERE "check_in_events"."outcome" = 'refused' and "check_in_events"."closed_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cover_requests_one_open" ON "cover_requests" USING btree ("business_id","session_id","from_user_id") WHERE "cover_requests"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "customers_business_id_email_index" ON "customers" USING btree ("business_id","email");--> statement-breakpoint
+CREATE INDEX "customers_business_id_phone_index" ON "customers" USING btree ("business_id","phone");--> statement-breakpoint
+CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id") WHERE "customers"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "customers_search_text_index" ON "customers" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "form_requests_customer_id_index" ON "form_requests" USING btree ("customer_id");--> statement-breakpoint
-CREATE INDEX "form_requests_unsigned" ON "form_requests" USING btree ("business_id") WHERE "form_requests"."status" = 'sent';--> statement-breakpoint
+CREATE INDEX "form_requests_unsigned" ON "form_requests" USING btree ("business_id","sent_at","id") WHERE "form_requests"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "idempotency_keys_business_id_index" ON "idempotency_keys" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "issues_business_id_status_index" ON "issues" USING btree ("business_id","status");--> statement-breakpoint

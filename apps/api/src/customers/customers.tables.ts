@@ -1,6 +1,10 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { customType, index, pgTable, text } from 'drizzle-orm/pg-core'
 import { tenantColumns } from '../businesses/businesses.tables'
 import { instant, tenantKey } from '../database/columns'
+
+/** Sorts the same on every server, and lets an index find a prefix. */
+const byteOrderedText = customType<{ data: string }>({ dataType: () => 'text collate "C"' })
 
 export const customers = pgTable(
   'customers',
@@ -11,7 +15,7 @@ export const customers = pgTable(
     phone: text(),
     notes: text().notNull().default(''),
     /** Name, e-mail and phone as `searchTextOf` writes them. */
-    searchText: text().notNull(),
+    searchText: byteOrderedText().notNull(),
     createdAt: instant().notNull(),
     /** The row stays, anonymised, so that past visits still count. */
     deletedAt: instant(),
@@ -19,6 +23,10 @@ export const customers = pgTable(
   (t) => [
     tenantKey(t),
     index().on(t.businessId, t.email),
+    index().on(t.businessId, t.phone),
+    index('customers_by_name')
+      .on(t.businessId, t.searchText, t.id)
+      .where(sql`${t.deletedAt} is null`),
     index().using('gin', t.searchText.op('gin_trgm_ops')),
   ],
 )

@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common'
+import { CustomerRosters } from '../customers/customer-rosters'
+import { SessionsModule } from '../sessions/sessions.module'
+import { FormSending } from './form-sending'
+import { FormTemplates } from './form-templates'
+import { FormsController } from './forms.controller'
+import { FormsService } from './forms.service'
 
-@Module({})
+@Module({
+  imports: [SessionsModule],
+  controllers: [FormsController],
+  providers: [FormsService, FormSending, FormTemplates, CustomerRosters],
+  exports: [FormsService],
+})
 export class FormsModule {}

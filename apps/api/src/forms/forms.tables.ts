@@ -26,6 +26,7 @@ export const formRequests = pgTable(
     sentAt: instant().notNull(),
     signedAt: instant(),
     signedName: text(),
+    signedTitle: text(),
     signedBody: text(),
   },
   (t) => [
@@ -34,7 +35,7 @@ export const formRequests = pgTable(
     pointsAt(t.businessId, t.customerId, customers),
     index().on(t.customerId),
     index('form_requests_unsigned')
-      .on(t.businessId)
+      .on(t.businessId, t.sentAt, t.id)
       .where(sql`${t.status} = 'sent'`),
   ],
 )
