@@ -1,0 +1,5 @@
+import { ActivityForm } from './ActivityForm'
+
+export function NewActivityScreen() {
+  return <ActivityForm />
+}

@@ -1,0 +1,80 @@
+import { openSettings } from 'expo-linking'
+import { useState } from 'react'
+import { Button, IconButton } from '@/components/Button'
+import { useField } from '@/components/form/fields'
+import { Labelled } from '@/components/Input'
+import { Notice } from '@/components/Notice'
+import { Picture } from '@/components/Picture'
+import { Stack } from '@/components/Stack'
+import { CameraDenied, choosePhotos, takePhoto, type Photo } from '@/platform/photos'
+import type { FormPhoto } from './formPhotos'
+
+interface Props {
+  name: string
+  label: string
+  hint?: string
+  most?: number
+}
+
+export function PhotosField({ name, most = 1, ...labels }: Props) {
+  const { value: photos = [], onChange, error } = useField<FormPhoto[]>(name)
+  const [busy, setBusy] = useState(false)
+  const [failure, setFailure] = useState<Error>()
+  const room = most - photos.length
+
+  function add(pick: () => Promise<Photo[]>) {
+    setBusy(true)
+    setFailure(undefined)
+    void pick()
+      .then(
+        (files) => onChange([...photos, ...files.map((file) => ({ uri: file.uri, file }))]),
+        setFailure,
+      )
+      .finally(() => setBusy(false))
+  }
+
+  return (
+    <Labelled {...labels} error={error}>
+      <Stack row wrap>
+        {photos.map((photo, at) => {
+          const label = most === 1 ? labels.label.toLowerCase() : `photo ${at + 1}`
+          return (
+            <Stack key={photo.uri} row gap="none">
+              <Picture uri={photo.uri} label={`Chosen ${label}`} size={88} resizeMode="contain" />
+              <IconButton
+                label={`Remove ${label}`}
+                icon="trash-outline"
+                disabled={busy}
+                onPress={() => onChange(photos.filter((other) => other !== photo))}
+              />
+            </Stack>
+          )
+        })}
+      </Stack>
+      {room > 0 && (
+        <Stack row wrap gap="sm">
+          <Button
+            grow
+            kind="outline"
+            icon="camera-outline"
+            label="Camera"
+            disabled={busy}
+            onPress={() => add(takePhoto)}
+          />
+          <Button
+            grow
+            kind="outline"
+            icon="images-outline"
+            label="Library"
+            disabled={busy}
+            onPress={() => add(() => choosePhotos(room))}
+          />
+        </Stack>
+      )}
+      {failure && <Notice tone="bad" message={failure.message} />}
+      {failure instanceof CameraDenied && (
+        <Button kind="plain" label="Open Settings" onPress={() => void openSettings()} />
+      )}
+    </Labelled>
+  )
+}
