@@ -8,6 +8,9 @@ const kinds = {
   primary: { fill: 'brand', line: 'brand', ink: 'onBrand' },
   outline: { fill: 'card', line: 'brandLine', ink: 'accent' },
   plain: { fill: 'clear', line: 'clear', ink: 'accent' },
+  /** This and the next are for a dark or coloured ground. */
+  white: { fill: 'onBrand', line: 'onBrand', ink: 'scanGround' },
+  onColour: { fill: 'clear', line: 'onBrand', ink: 'onBrand' },
   danger: { fill: 'badFill', line: 'badFill', ink: 'bad' },
 } satisfies Record<string, Record<string, ColorName>>
 

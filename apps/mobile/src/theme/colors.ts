@@ -45,6 +45,7 @@ const fixed = {
   glass: 'rgba(255,255,255,0.12)',
   scrim: 'rgba(0,0,0,0.5)',
   scanGround: '#1B1819',
+  scanShade: 'rgba(27,24,25,0.8)',
   scanGood: '#1E7F48',
   scanBad: '#B3261E',
   clear: 'transparent',
