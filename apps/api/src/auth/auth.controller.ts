@@ -1,6 +1,8 @@
-import { routes } from '@business-day/shared'
+import { codeProof, routes } from '@business-day/shared'
 import { Controller } from '@nestjs/common'
 import { Handle, ok, type Call } from '../http/handle'
+import { parseInput } from '../http/input'
+import { PasskeysService } from '../passkeys/passkeys.service'
 import { OneTimeCodes } from './one-time-codes'
 import { bearerToken, Tokens } from './tokens'
 import { UsersService } from './users.service'
@@ -11,6 +13,7 @@ const purpose = 'sign-in'
 export class AuthController {
   constructor(
     private readonly codes: OneTimeCodes,
+    private readonly passkeys: PasskeysService,
     private readonly tokens: Tokens,
     private readonly users: UsersService,
   ) {}
@@ -23,8 +26,9 @@ export class AuthController {
 
   @Handle(routes.verifySignIn)
   async verify({ body, request }: Call<typeof routes.verifySignIn>) {
-    await this.codes.redeem({ purpose, email: body.email, ip: request.ip }, body.code)
-    const user = await this.users.withEmail(body.email)
+    const user = body.passkey
+      ? await this.passkeys.ownerOf(body.passkey, { email: body.email, ip: request.ip })
+      : await this.readerOfCode(body, request.ip)
     return { token: await this.tokens.issue(user.id), user }
   }
 
@@ -42,5 +46,11 @@ export class AuthController {
   @Handle(routes.updateMe)
   updateMe({ userId, body }: Call<typeof routes.updateMe>) {
     return this.users.rename(userId, body.displayName)
+  }
+
+  private async readerOfCode(body: unknown, ip: string | undefined) {
+    const { email, code } = parseInput(codeProof, body)
+    await this.codes.redeem({ purpose, email, ip }, code)
+    return this.users.withEmail(email)
   }
 }

@@ -21,6 +21,22 @@ const environment = z.object({
     .string()
     .refine((value) => value !== 'true', 'must be the number of proxies, or their addresses')
     .optional(),
+  APP_ID: z
+    .string()
+    .regex(/^[\w-]+(\.[\w-]+)+$/, 'must be the app’s id, such as com.example.businessday')
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((value) => value.toUpperCase().split(/\s*,\s*/))
+    .refine(
+      (prints) => prints.every((print) => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(print)),
+      'must be SHA-256 fingerprints such as 14:6D:…:E5, with commas between them',
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 })
 
@@ -38,6 +54,8 @@ export class Settings {
   readonly testPayments: boolean
   readonly trustProxy?: number | string
   readonly logLevel: string
+  /** The phone builds that may use this server's passkeys. */
+  readonly phoneApp: { id?: string; appleTeamId?: string; androidCertificates: string[] }
 
   constructor(
     variables: Record<string, string | undefined>,
@@ -61,7 +79,14 @@ export class Settings {
     this.testPayments = demo || env.PAYMENTS === 'test'
     this.trustProxy = Number(env.TRUST_PROXY) || env.TRUST_PROXY
     this.logLevel = env.LOG_LEVEL ?? (demo ? 'warn' : 'info')
+    this.phoneApp = {
+      id: env.APP_ID,
+      appleTeamId: env.APPLE_TEAM_ID,
+      androidCertificates: env.ANDROID_CERT_SHA256 ?? [],
+    }
 
+    if (!env.APP_ID && (env.APPLE_TEAM_ID || env.ANDROID_CERT_SHA256))
+      throw new StartupError('APP_ID is needed with APPLE_TEAM_ID or ANDROID_CERT_SHA256.')
     if (demo && this.databaseUrl) {
       throw new StartupError(
         'The demo keeps its own embedded database. Unset DATABASE_URL to run it.',

@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common'
+import { Notices } from './notices'
+import { NotificationsController } from './notifications.controller'
+import { NotificationsService } from './notifications.service'
 
-@Module({})
+@Module({ controllers: [NotificationsController], providers: [NotificationsService, Notices] })
 export class NotificationsModule {}

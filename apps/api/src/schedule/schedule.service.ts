@@ -43,9 +43,12 @@ export class ScheduleService {
     private readonly cover: CoverService,
   ) {}
 
-  list(actor: Actor, dates: { from?: string; to?: string }): Promise<SessionSummary[]> {
-    const first = dates.from ?? localDate(this.clock.now(), actor.timeZone)
-    const days = daysBetween(first, dates.to ?? addDays(first, 6)) + 1
+  list(
+    actor: Actor,
+    query: { from?: string; to?: string; staffId?: string },
+  ): Promise<SessionSummary[]> {
+    const first = query.from ?? localDate(this.clock.now(), actor.timeZone)
+    const days = daysBetween(first, query.to ?? addDays(first, 6)) + 1
     if (days < 1 || days > MOST_DAYS_LISTED)
       throw invalid('to', `Choose a date from ${first} to ${addDays(first, MOST_DAYS_LISTED - 1)}.`)
     const { from, to } = daySpan(first, actor.timeZone, days)
@@ -54,6 +57,7 @@ export class ScheduleService {
       and(
         gte(sessions.startsAt, from),
         lt(sessions.startsAt, to),
+        query.staffId ? assignedTo(query.staffId) : undefined,
         actor.scope === 'own' ? assignedTo(actor.userId) : undefined,
       ),
     )

@@ -114,6 +114,7 @@ export class UnavailabilityService {
           absence.userId ? assignedTo(absence.userId) : undefined,
         ),
       )
+      .orderBy(sessions.startsAt)
     const all = rows.map(({ id }) => id)
     await this.locks.lock(businessId, all)
     const toCome = rows

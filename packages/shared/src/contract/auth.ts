@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { business } from './businesses'
 import { done, email, name, role } from './fields'
+import { passkeyAssertion } from './passkeys'
 import { route } from './route'
 
 export const user = z.object({ id: z.string(), email: z.string(), displayName: z.string() })
@@ -17,6 +18,8 @@ export const oneTimeCode = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6-digit code.')
 
+export const codeProof = z.object({ email, code: oneTimeCode })
+
 export const authRoutes = {
   startSignIn: route({
     method: 'POST',
@@ -31,11 +34,11 @@ export const authRoutes = {
   verifySignIn: route({
     method: 'POST',
     path: '/auth/verify',
-    summary: 'Exchange a code for a token',
+    summary: 'Exchange an address and its code, or a passkey’s assertion, for a token',
     access: 'public',
     ownTransactions: true,
     status: 200,
-    body: z.object({ email, code: oneTimeCode }),
+    body: codeProof.partial().extend({ passkey: passkeyAssertion.optional() }),
     reply: z.object({ token: z.string(), user }),
   }),
   signOut: route({

@@ -36,7 +36,7 @@ export const scheduleRoutes = {
     summary:
       'The sessions that start on the local dates from and to: a week unless told, 62 days at most',
     access: 'viewSessions',
-    query: z.object({ from: date.optional(), to: date.optional() }),
+    query: z.object({ from: date.optional(), to: date.optional(), staffId: id.optional() }),
     reply: list(sessionSummary),
   }),
   createSession: route({

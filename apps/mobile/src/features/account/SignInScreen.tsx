@@ -1,4 +1,4 @@
-import { routes } from '@business-day/shared'
+import { codeProof, routes } from '@business-day/shared'
 import { useState } from 'react'
 import { signIn, useAccount } from '@/api/account'
 import { api } from '@/api/client'
@@ -61,7 +61,7 @@ function EmailStep({ onSent }: { onSent: (email: string) => void }) {
 }
 
 function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
-  const form = useSchemaForm(routes.verifySignIn.body, { email, code: '' })
+  const form = useSchemaForm(codeProof, { email, code: '' })
   const resend = useWrite(routes.startSignIn)
   return (
     <FormScreen
