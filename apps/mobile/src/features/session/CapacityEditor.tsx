@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useWrite } from '@/api/hooks'
 import { Button } from '@/components/Button'
 import { Input } from '@/components/Input'
-import { Notice } from '@/components/Notice'
+import { Failure } from '@/components/Failure'
 import { Stack } from '@/components/Stack'
 
 export function CapacityEditor({
@@ -49,7 +49,7 @@ export function CapacityEditor({
           onPress={() => setTyped(String(from + 1))}
         />
       </Stack>
-      {save.error && <Notice tone="bad" message={save.error.message} />}
+      <Failure error={save.error} />
       <Button label="Save" busy={save.isPending} disabled={!capacity} onPress={submit} />
     </>
   )

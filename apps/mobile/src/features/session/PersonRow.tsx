@@ -1,4 +1,4 @@
-import { clockOf, decideCheckIn, type SessionSummary } from '@business-day/shared'
+import { decideCheckIn, type SessionSummary } from '@business-day/shared'
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -13,6 +13,7 @@ import { useCramped } from '@/components/useCramped'
 import type { ShownRow } from '@/offline'
 import { spacing } from '@/theme'
 import { flagsOf, type Flag } from './flags'
+import { StatusPill } from './StatusPill'
 
 /** `moved` marks a booking that left for another session while its row was on screen. */
 export type Person = ShownRow & { moved?: boolean }
@@ -32,20 +33,6 @@ interface Props {
   where?: string
   onCheckIn: (sessionId: string, bookingId: string) => void
   onOpen: (sessionId: string, bookingId: string) => void
-}
-
-function Status({ person: { status, checkInAt, waitingToSend, moved } }: { person: Person }) {
-  if (moved) return <Pill label="Moved" icon="arrow-forward" />
-  if (status === 'cancelled') return <Pill label="Cancelled" tone="bad" icon="close" />
-  if (status === 'noShow') return <Pill label="No-show" tone="warning" icon="remove" />
-  if (status === 'booked') return <Pill label="Booked" icon="ticket-outline" />
-  return (
-    <Pill
-      label={checkInAt ? `In ${clockOf(checkInAt)}` : 'In'}
-      tone="good"
-      icon={waitingToSend ? 'time-outline' : 'checkmark'}
-    />
-  )
 }
 
 function FlagLine({ flags }: { flags: Flag[] }) {
@@ -104,7 +91,7 @@ function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen
         />
       ) : (
         <Stack row gap="none" style={styles.status}>
-          <Status person={person} />
+          {person.moved ? <Pill label="Moved" icon="arrow-forward" /> : <StatusPill row={person} />}
           <IconButton
             label={`More for ${name}`}
             icon="ellipsis-vertical"

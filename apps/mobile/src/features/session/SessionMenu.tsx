@@ -6,9 +6,10 @@ import { useWrite } from '@/api/hooks'
 import { useNow } from '@/api/useNow'
 import { ListCard } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
-import { Notice } from '@/components/Notice'
+import { Failure } from '@/components/Failure'
 import { Sheet } from '@/components/Sheet'
 import { showSnack } from '@/components/Snackbar'
+import { useWrapUp } from '@/features/bookings/useWrapUp'
 import { hasEnded } from '@/features/today/standing'
 import { labelOf, type ShownSession } from '@/offline'
 import { confirm } from '@/platform/dialogs'
@@ -53,6 +54,7 @@ interface ActionsProps {
 function Actions({ session, now, onPage, onClose }: ActionsProps) {
   const { may, user } = useMembership()
   const cover = useWrite(routes.askForCover)
+  const { available, count, busy, wrapUp } = useWrapUp(session)
 
   async function askForCover() {
     const sure = await confirm({
@@ -110,8 +112,22 @@ function Actions({ session, now, onPage, onClose }: ActionsProps) {
             onPress={askForCover}
           />
         )}
+        <ListRow
+          icon="checkmark-done-outline"
+          title="Wrap up"
+          aria-label="Wrap up"
+          detail={
+            available
+              ? `Mark ${plural(count, 'no-show')}`
+              : count > 0
+                ? 'Once the session has started'
+                : 'Everyone is accounted for'
+          }
+          disabled={!available || busy}
+          onPress={() => wrapUp().then(onClose)}
+        />
       </ListCard>
-      {cover.error && <Notice tone="bad" message={cover.error.message} />}
+      <Failure error={cover.error} />
     </>
   )
 }

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button'
 import { ListCard } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
-import { Notice } from '@/components/Notice'
+import { Failure } from '@/components/Failure'
 import { Loaded } from '@/components/States'
 
 export function StaffPicker({ session, onDone }: { session: SessionSummary; onDone: () => void }) {
@@ -39,7 +39,7 @@ export function StaffPicker({ session, onDone }: { session: SessionSummary; onDo
               )
             })}
           </ListCard>
-          {save.error && <Notice tone="bad" message={save.error.message} />}
+          <Failure error={save.error} />
           <Button
             label="Save"
             busy={save.isPending}
