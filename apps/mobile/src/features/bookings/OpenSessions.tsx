@@ -1,9 +1,9 @@
 import { addDays, dateOf, formatDay, type SessionSummary } from '@business-day/shared'
-import { Fragment } from 'react'
+import { Fragment, type ComponentProps } from 'react'
 import { useNow } from '@/api/useNow'
-import { Button } from '@/components/Button'
 import { SectionTitle } from '@/components/Card'
 import { DayStrip } from '@/components/DayStrip'
+import { ShowMore } from '@/components/ShowMore'
 import { Empty, Loaded, type Read } from '@/components/States'
 import { SessionCard } from '@/features/today/SessionCard'
 import { useToday } from '@/offline'
@@ -11,11 +11,7 @@ import { useToday } from '@/offline'
 const DAYS_OFFERED = 56
 
 interface Props {
-  read: Read<SessionSummary[]> & {
-    hasNextPage: boolean
-    isFetchingNextPage: boolean
-    fetchNextPage: () => unknown
-  }
+  read: Read<SessionSummary[]> & ComponentProps<typeof ShowMore>['read']
   /** The first day listed. Without it, the list starts now. */
   from: string | undefined
   onFrom: (date: string | undefined) => void
@@ -55,14 +51,7 @@ export function OpenSessions({ read, from, onFrom, onPick }: Props) {
           )
         }
       </Loaded>
-      {read.hasNextPage && (
-        <Button
-          kind="outline"
-          label="Show later sessions"
-          busy={read.isFetchingNextPage}
-          onPress={() => read.fetchNextPage()}
-        />
-      )}
+      <ShowMore read={read} label="Show later sessions" />
     </>
   )
 }
