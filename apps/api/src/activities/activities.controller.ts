@@ -4,6 +4,7 @@ import { Handle, type Call } from '../http/handle'
 import { Idempotency } from '../http/idempotency'
 import { encodeOnly } from '../pictures/encode'
 import { ActivitiesService } from './activities.service'
+import { draftActivity } from './draft/draft'
 
 @Controller()
 export class ActivitiesController {
@@ -20,6 +21,11 @@ export class ActivitiesController {
   @Handle(routes.createActivity)
   create({ actor, body }: Call<typeof routes.createActivity>) {
     return this.activities.create(actor.businessId, body)
+  }
+
+  @Handle(routes.draftActivity)
+  draft({ actor, body }: Call<typeof routes.draftActivity>) {
+    return draftActivity(body.text, actor.currency)
   }
 
   @Handle(routes.updateActivity)

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { limits } from '../limits'
-import { durationMin, list, name, priceMinor, text } from './fields'
+import { durationMin, list, name, priceMinor, requiredText, text } from './fields'
 import { pictureUpload } from './pictures'
 import { route } from './route'
 
@@ -26,6 +26,12 @@ export const activityChanges = activityInput
   .extend({ active: z.boolean('Choose yes or no.') })
   .partial()
 
+/** Unsaved. What the text doesn't settle is left out. */
+export const activityDraft = activity
+  .pick({ name: true, description: true, durationMin: true, priceMinor: true })
+  .partial()
+export type ActivityDraft = z.infer<typeof activityDraft>
+
 export const activityRoutes = {
   listActivities: route({
     method: 'GET',
@@ -41,6 +47,16 @@ export const activityRoutes = {
     access: 'setup',
     body: activityInput,
     reply: activity,
+  }),
+  draftActivity: route({
+    method: 'POST',
+    path: '/activities/draft',
+    summary: 'Read a draft from plain words. Nothing is saved',
+    access: 'setup',
+    ownTransactions: true,
+    status: 200,
+    body: z.object({ text: requiredText(limits.draftChars) }),
+    reply: activityDraft,
   }),
   updateActivity: route({
     method: 'PATCH',

@@ -2,12 +2,12 @@ import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import type { ReactNode } from 'react'
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form'
-import { confirm } from '@/platform/dialogs'
 import { Button } from '../Button'
 import type { HeaderProps } from '../Header'
 import { Notice } from '../Notice'
 import { Screen } from '../Screen'
 import { Stack } from '../Stack'
+import { confirmDiscard } from './confirmDiscard'
 import { useSubmit } from './useSubmit'
 
 interface Props<Input extends FieldValues, Output> extends HeaderProps {
@@ -34,9 +34,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { submit, failure, isSubmitting, isDirty } = useSubmit(form, onSubmit)
   const navigation = useNavigation()
   usePreventRemove(askBeforeLeaving && isDirty && !isSubmitting, async ({ data }) => {
-    const question = { title: 'Discard changes?', message: 'What you typed hasn’t been saved.' }
-    if (await confirm({ ...question, yes: 'Discard', no: 'Keep editing', destructive: true }))
-      navigation.dispatch(data.action)
+    if (await confirmDiscard()) navigation.dispatch(data.action)
   })
 
   return (

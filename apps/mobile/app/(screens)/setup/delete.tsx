@@ -1,0 +1,1 @@
+export { DeleteBusinessScreen as default } from '@/features/setup/DeleteBusinessScreen'
