@@ -40,7 +40,7 @@ export class OneTimeCodes {
   }
 
   /** `sender` is the name the mail speaks for. A new code replaces the last. */
-  async send(proof: Proof, sender: string): Promise<void> {
+  async send(proof: Proof, sender: string, tags?: string[]): Promise<void> {
     const subject = subjectOf(proof)
     await this.limits.spend({ [`code from ${proof.ip}`]: 200, [`code to ${subject}`]: 10 })
     const code = newCode('0123456789', 6)
@@ -56,6 +56,7 @@ export class OneTimeCodes {
       await this.mailer.send({
         to: proof.email,
         code,
+        tags,
         subject: `${code} is your code for ${sender}`,
         text: `Your code for ${sender} is ${code}. It works once, for ${LIFE_MIN} minutes.\n\nIf you didn’t ask for it, you can ignore this message.`,
       })

@@ -5,9 +5,8 @@ import { businesses } from '../businesses/businesses.tables'
 import { found } from '../core/errors'
 import { Settings } from '../core/settings'
 import { Database } from '../database/database'
+import { timetablePath } from '../links/brands'
 import { qrDataUrl } from '../links/qr'
-
-export const timetablePath = (slug: string) => `/book/${slug}`
 
 @Injectable()
 export class BookingLinkService {
@@ -19,7 +18,7 @@ export class BookingLinkService {
   async get(businessId: string): Promise<PublicBookingLink> {
     const rows = await this.db.orm.select().from(businesses).where(eq(businesses.id, businessId))
     const { bookingSlug, bookingLinkEnabled } = found(rows, 'business')
-    const url = this.settings.publicUrl + timetablePath(bookingSlug)
+    const url = this.settings.publicUrl + timetablePath({ bookingSlug })
     return { enabled: bookingLinkEnabled, url, qrDataUrl: await qrDataUrl(url) }
   }
 

@@ -33,8 +33,12 @@ export class CustomerLinks {
     )
   }
 
-  /** The same address every time. Its token is drawn when it is first needed. */
   async urlOf(kind: LinkKind, businessId: string, targetId: string): Promise<string> {
+    return this.settings.publicUrl + (await this.pathOf(kind, businessId, targetId))
+  }
+
+  /** The same every time. Its token is drawn when it is first needed. */
+  async pathOf(kind: LinkKind, businessId: string, targetId: string): Promise<string> {
     const { table, thing } = targets[kind]
     const rows = await this.db.orm
       .select({ customerId: customers.id, token: customerLinks.token })
@@ -44,7 +48,7 @@ export class CustomerLinks {
       .where(and(owned(table, businessId, targetId), isNull(customers.deletedAt)))
     const { customerId, token } = found(rows, thing)
     const link = { kind, businessId, customerId, targetId }
-    return `${this.settings.publicUrl}/c/${kind}/${token ?? (await this.draw(link))}`
+    return `/c/${kind}/${token ?? (await this.draw(link))}`
   }
 
   /** What a token opens, or nothing. */

@@ -1,4 +1,20 @@
 import { Module } from '@nestjs/common'
+import { BookingLinkModule } from '../booking-link/booking-link.module'
+import { BookingsModule } from '../bookings/bookings.module'
+import { LinksModule } from '../links/links.module'
+import { PaymentsModule } from '../payments/payments.module'
+import { SessionsModule } from '../sessions/sessions.module'
+import { BookingPageController } from './booking-page.controller'
+import { LostController } from './lost.controller'
+import { PaymentPageController } from './payment-page.controller'
+import { PrivateLinks } from './private-links'
+import { Timetable } from './timetable'
+import { TimetableController } from './timetable.controller'
 
-@Module({})
+@Module({
+  imports: [BookingLinkModule, BookingsModule, LinksModule, PaymentsModule, SessionsModule],
+  // The last one takes whatever the others don't.
+  controllers: [BookingPageController, PaymentPageController, TimetableController, LostController],
+  providers: [PrivateLinks, Timetable],
+})
 export class PagesModule {}

@@ -4,6 +4,8 @@ import type { Business } from '@business-day/shared'
 export interface Charge {
   /** The same until the try is declined. Give it to the processor as its idempotency key. */
   key: string
+  businessId: string
+  requestId: string
   /** What `openAccount` gave for the business. */
   accountId: string | null
   amountMinor: number

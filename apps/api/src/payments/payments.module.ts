@@ -1,6 +1,9 @@
 import { Module } from '@nestjs/common'
+import { BookingsModule } from '../bookings/bookings.module'
 import { Settings } from '../core/settings'
 import { LinksModule } from '../links/links.module'
+import { ProductsModule } from '../products/products.module'
+import { Checkout } from './checkout'
 import { ConnectedProvider } from './payment-provider'
 import { PaymentsSwitch } from './payments-switch'
 import { PaymentsController } from './payments.controller'
@@ -8,9 +11,10 @@ import { PaymentsService } from './payments.service'
 import { testProvider } from './test-provider'
 
 @Module({
-  imports: [LinksModule],
+  imports: [BookingsModule, LinksModule, ProductsModule],
   controllers: [PaymentsController],
   providers: [
+    Checkout,
     PaymentsService,
     PaymentsSwitch,
     {
@@ -20,6 +24,6 @@ import { testProvider } from './test-provider'
         new ConnectedProvider(testPayments ? testProvider : undefined),
     },
   ],
-  exports: [PaymentsService, PaymentsSwitch],
+  exports: [Checkout, PaymentsService, PaymentsSwitch],
 })
 export class PaymentsModule {}

@@ -1,4 +1,5 @@
 import {
+  amountOwed,
   awaitsPayment,
   PAYMENT_REQUEST_LIFE,
   paymentStatus,
@@ -9,9 +10,9 @@ import {
   type paymentRequestInput,
 } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
-import { and, desc, eq, inArray, isNull, type SQL } from 'drizzle-orm'
+import { and, desc, eq, inArray, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
-import { bookings } from '../bookings/bookings.tables'
+import { bookings, type BookingRow } from '../bookings/bookings.tables'
 import { Clock } from '../core/clock'
 import { found, invalid, refused } from '../core/errors'
 import { Events } from '../core/events'
@@ -21,9 +22,10 @@ import { owned } from '../database/columns'
 import { Database } from '../database/database'
 import type { Actor, Tenant } from '../http/handle'
 import { CustomerLinks } from '../links/customer-links'
+import { holdCustomer } from '../products/hold-customer'
 import { products } from '../products/products.tables'
 import { PaymentsSwitch } from './payments-switch'
-import { paymentRequests } from './payments.tables'
+import { paymentRequests, type PaymentRow } from './payments.tables'
 
 const MOST_LISTED = 100
 
@@ -41,9 +43,6 @@ export class PaymentsService {
       await this.expire(theirs)
       await db.orm.update(paymentRequests).set({ description: '' }).where(theirs)
     })
-    events.on('bookingCancelled', ({ bookingId }) =>
-      this.expire(eq(paymentRequests.bookingId, bookingId)),
-    )
   }
 
   async request(
@@ -54,7 +53,7 @@ export class PaymentsService {
     const { customerId, productId, bookingId } = input
     const fault = whyAmountRefused(input.amountMinor, currency)
     if (fault) throw invalid('amountMinor', fault)
-    await this.holdCustomer(businessId, customerId)
+    await holdCustomer(this.db, businessId, customerId)
     const account = await this.paymentsSwitch.account(businessId)
     if (!account)
       throw refused('paymentsOff', 'Payments are off. The owner can switch them on in Setup.')
@@ -82,15 +81,10 @@ export class PaymentsService {
   }
 
   async get(tenant: Tenant, id: string): Promise<PaymentRequestDetail> {
-    const rows = await this.db.orm
-      .select({ request: paymentRequests, customer: customers, productName: products.name })
-      .from(paymentRequests)
-      .innerJoin(customers, eq(customers.id, paymentRequests.customerId))
-      .leftJoin(products, eq(products.id, paymentRequests.productId))
-      .where(owned(paymentRequests, tenant.businessId, id))
-    const { request, customer, productName } = found(rows, 'payment request')
+    const row = found(await this.where(tenant, eq(paymentRequests.id, id)), 'payment request')
+    const { customer, productName } = row
     return {
-      ...this.present(tenant, request),
+      ...this.present(tenant, row),
       customerName: customer.name,
       customerEmail: customer.email,
       productName,
@@ -100,17 +94,7 @@ export class PaymentsService {
 
   /** Newest first. */
   async ofCustomer(tenant: Tenant, customerId: string): Promise<PaymentRequest[]> {
-    const rows = await this.db.orm
-      .select()
-      .from(paymentRequests)
-      .where(
-        and(
-          eq(paymentRequests.businessId, tenant.businessId),
-          eq(paymentRequests.customerId, customerId),
-        ),
-      )
-      .orderBy(desc(paymentRequests.createdAt), paymentRequests.id)
-      .limit(MOST_LISTED)
+    const rows = await this.where(tenant, eq(paymentRequests.customerId, customerId))
     return rows.map((row) => this.present(tenant, row))
   }
 
@@ -121,17 +105,29 @@ export class PaymentsService {
     return request
   }
 
+  private where({ businessId }: Tenant, which: SQL) {
+    return this.db.orm
+      .select({ request: paymentRequests, customer: customers, booking: bookings, productName: products.name })
+      .from(paymentRequests)
+      .innerJoin(customers, eq(customers.id, paymentRequests.customerId))
+      .leftJoin(bookings, eq(bookings.id, paymentRequests.bookingId))
+      .leftJoin(products, eq(products.id, paymentRequests.productId))
+      .where(and(eq(paymentRequests.businessId, businessId), which))
+      .orderBy(desc(paymentRequests.createdAt), paymentRequests.id)
+      .limit(MOST_LISTED)
+  }
+
   private present(
     { timeZone, currency }: Tenant,
-    row: typeof paymentRequests.$inferSelect,
+    { request, booking }: { request: PaymentRow; booking: BookingRow | null },
   ): PaymentRequest {
     return {
-      ...row,
+      ...request,
       currency,
-      status: paymentStatusAt(row, this.clock.now()),
-      createdAt: local(row.createdAt, timeZone),
-      expiresAt: local(row.expiresAt, timeZone),
-      paidAt: local(row.paidAt, timeZone),
+      status: paymentStatusAt(request, booking, this.clock.now()),
+      createdAt: local(request.createdAt, timeZone),
+      expiresAt: local(request.expiresAt, timeZone),
+      paidAt: local(request.paidAt, timeZone),
     }
   }
 
@@ -142,16 +138,6 @@ export class PaymentsService {
       .where(
         and(which, inArray(paymentRequests.status, paymentStatus.options.filter(awaitsPayment))),
       )
-  }
-
-  /** The lock keeps a deletion, or another request for the same booking, from slipping past. */
-  private async holdCustomer(businessId: string, id: string): Promise<void> {
-    const rows = await this.db.orm
-      .select({ id: customers.id })
-      .from(customers)
-      .where(and(owned(customers, businessId, id), isNull(customers.deletedAt)))
-      .for('no key update')
-    found(rows, 'customer')
   }
 
   private async checkProduct(businessId: string, id: string): Promise<void> {
@@ -167,8 +153,7 @@ export class PaymentsService {
       .select()
       .from(bookings)
       .where(and(owned(bookings, businessId, id), eq(bookings.customerId, customerId)))
-    const { status, paidWith, paidAt } = found(rows, 'booking')
-    if (status === 'cancelled' || paidWith !== 'payment' || paidAt)
+    if (amountOwed(found(rows, 'booking')) === 0)
       throw refused('nothingToPay', 'There is nothing to pay on this booking.')
   }
 }

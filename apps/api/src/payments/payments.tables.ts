@@ -35,3 +35,5 @@ export const paymentRequests = pgTable(
     index().on(t.bookingId),
   ],
 )
+
+export type PaymentRow = typeof paymentRequests.$inferSelect

@@ -1,5 +1,6 @@
 import type { PaymentStatus } from '../contract'
 import { currencyDigits, formatMoney } from './money'
+import { amountOwed } from './paying'
 import { DAY } from './time'
 
 export const PAYMENT_REQUEST_LIFE = 7 * DAY
@@ -23,8 +24,12 @@ export function whyAmountRefused(amountMinor: number, currency: string): string 
 /** A declined request can be tried again, so it is as open as a pending one. */
 export const awaitsPayment = (status: PaymentStatus) => status === 'pending' || status === 'failed'
 
-export const paymentStatusAt = (
+/** An open request lapses after 7 days, or once its booking is cancelled or paid another way. */
+export function paymentStatusAt(
   request: { status: PaymentStatus; expiresAt: Date },
+  booking: Parameters<typeof amountOwed>[0] | null,
   now: number,
-): PaymentStatus =>
-  awaitsPayment(request.status) && now >= +request.expiresAt ? 'expired' : request.status
+): PaymentStatus {
+  const lapsed = now >= +request.expiresAt || (booking && amountOwed(booking) === 0)
+  return lapsed && awaitsPayment(request.status) ? 'expired' : request.status
+}

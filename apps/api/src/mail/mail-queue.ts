@@ -1,0 +1,124 @@
+import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common'
+import PgBoss from 'pg-boss'
+import { Housekeeping } from '../core/housekeeping'
+import { Log } from '../core/log'
+import { Database } from '../database/database'
+import { Postman, type MailJob } from './postman'
+
+const QUEUE = 'mail'
+const POLL_MS = 15_000
+
+const jobOptions = {
+  // The wait doubles from 10 s. It is the 7 days that end the tries, not their number.
+  retryDelay: 10,
+  retryBackoff: true,
+  retryLimit: 10_000,
+  retentionDays: 7,
+  /** After this, a job that a killed process had taken goes back in the queue. */
+  expireInSeconds: 120,
+}
+
+/**
+ * Mail to customers, as pg-boss jobs that commit or roll back with what they announce. It fetches
+ * for itself, because pg-boss's own worker can't be awaited and leaves its last write unguarded.
+ */
+@Injectable()
+export class MailQueue implements OnModuleInit, OnApplicationBootstrap, OnModuleDestroy {
+  private readonly boss: PgBoss
+  private timer?: NodeJS.Timeout
+  private work: Promise<void> = Promise.resolve()
+  private awake = false
+  private stopped = false
+
+  constructor(
+    private readonly db: Database,
+    private readonly log: Log,
+    private readonly postman: Postman,
+    housekeeping: Housekeeping,
+  ) {
+    this.boss = new PgBoss({
+      db: { executeSql: (text, values) => db.run(text, values) },
+      schedule: false,
+      supervise: false,
+    })
+    housekeeping.add(() => this.boss.maintain())
+  }
+
+  async onModuleInit(): Promise<void> {
+    await this.boss.start()
+    await this.boss.createQueue(QUEUE)
+  }
+
+  onApplicationBootstrap(): void {
+    // A restart often follows a fix to the mail settings.
+    void this.retryNow()
+    this.timer = setInterval(() => void this.poll(), POLL_MS).unref()
+  }
+
+  /** Finishes the mail in hand. The rest waits in the database. */
+  async onModuleDestroy(): Promise<void> {
+    this.stopped = true
+    clearInterval(this.timer)
+    await this.work
+    await this.boss.stop({ graceful: false })
+  }
+
+  async add(job: MailJob): Promise<void> {
+    await this.boss.send(QUEUE, job, jobOptions)
+    this.db.afterCommit(() => this.wake())
+  }
+
+  /** Resolves once this process has tried everything that it was woken for. */
+  idle(): Promise<void> {
+    return this.work
+  }
+
+  /** Takes back abandoned jobs, and sends what is due. */
+  poll(): Promise<void> {
+    this.inTurn(() => this.boss.expire())
+    this.wake()
+    return this.idle()
+  }
+
+  /** Tries failed mail again, without waiting out its back-off. */
+  retryNow(): Promise<void> {
+    this.inTurn(() =>
+      this.db.run(
+        `update pgboss.job set start_after = created_on where name = $1 and state = 'retry'`,
+        [QUEUE],
+      ),
+    )
+    return this.poll()
+  }
+
+  private wake(): void {
+    if (this.awake) return
+    this.awake = true
+    this.inTurn(async () => {
+      this.awake = false
+      while (!this.stopped && (await this.sendNext()));
+    })
+  }
+
+  private inTurn(step: () => Promise<unknown>): void {
+    this.work = this.work.then(async () => {
+      if (this.stopped) return
+      await step().catch((error: unknown) => this.log.error('the mail queue failed', error))
+    })
+  }
+
+  private async sendNext(): Promise<boolean> {
+    const [job] = await this.boss.fetch<MailJob>(QUEUE)
+    if (!job) return false
+    try {
+      await this.postman.deliver(job.id, job.data)
+      await this.boss.deleteJob(QUEUE, job.id)
+    } catch (error) {
+      // A mail server's reply can quote the address, so only its codes are logged or kept.
+      const { code, responseCode } = Object(error) as { code?: string; responseCode?: number }
+      this.log.error('mail was not sent, and will be tried again', responseCode ? `${code} ${responseCode}` : error, { job: job.id })
+      await this.boss.fail(QUEUE, job.id)
+    }
+    return true
+  }
+}
