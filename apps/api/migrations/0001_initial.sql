@@ -30,6 +30,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "proven_addresses" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "booking_events" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach } from 'vitest'
 import { createApp } from '../src/app'
 import { Log } from '../src/core/log'
 import { Settings } from '../src/core/settings'
+import { MailQueue } from '../src/mail/mail-queue'
 import { caller, openStudio, signIn } from './callers'
 import { openTestDatabase } from './databases'
 import { FIVE_TO_SIX, Outbox, TestClock } from './surroundings'
@@ -21,6 +22,8 @@ export function useApi(variables = {}) {
     logLines: [],
     now: () => api.clock.now(),
     codeFor: (email) => api.mail.to(email).findLast((mail) => mail.code).code,
+    /** Waits for the mail that is on its way. */
+    mailSettled: () => api.app.get(MailQueue).idle(),
     nobody: () => caller(api.url),
     signIn: (...who) => signIn(api, ...who),
     openStudio: (details) => openStudio(api, details),

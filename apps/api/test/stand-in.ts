@@ -8,6 +8,7 @@ import { Settings } from '../src/core/settings'
 import { Database } from '../src/database/database'
 import { openEmbedded } from '../src/database/embedded'
 import { prepareDemo } from '../src/demo/demo'
+import { MailQueue } from '../src/mail/mail-queue'
 import { FIVE_TO_SIX, Outbox, TestClock } from './surroundings'
 
 const { port, done, migrations } = workerData
@@ -40,6 +41,8 @@ async function boot() {
       clock.set(now)
       const payload = base64 ? Buffer.from(base64, 'base64') : request.payload
       const reply = await inject(app.getHttpAdapter().getInstance(), { ...request, payload })
+      // So that no mail is left over for the next test.
+      await app.get(MailQueue).idle()
       return { status: reply.statusCode, headers: reply.headers, text: reply.body }
     },
     mail: () => mailer.sent.map(({ to, subject, text, code }) => ({ to, subject, text, code })),

@@ -10,7 +10,11 @@ import { messageView, type Link } from './views/layout'
 export type PageResponse = Response<string, { brand?: Brand; back?: Link }>
 
 export const deadLink = () =>
-  new ApiError(404, 'deadLink', 'It may be out of date, or cut short when it was copied. Please ask whoever sent it for a new one.')
+  new ApiError(
+    404,
+    'deadLink',
+    'It may be out of date, or cut short when it was copied. Please ask whoever sent it for a new one.',
+  )
 
 // The rules word these for staff.
 const unavailable = 'This session isn’t taking bookings. Please choose another.'
@@ -50,7 +54,9 @@ export class PageErrors implements ExceptionFilter {
     const response = host.switchToHttp().getResponse<PageResponse>()
     const { brand, back } = response.locals
     const title = known?.status === 404 ? 'This link doesn’t work' : 'Sorry, we can’t do that'
-    const message = known ? messageOf(known) : 'Something went wrong on our side. Please try again.'
+    const message = known
+      ? messageOf(known.code === 'notFound' ? deadLink() : known)
+      : 'Something went wrong on our side. Please try again.'
     response.status(known?.status ?? 500).send(messageView(brand, title, { message, link: back }))
   }
 }

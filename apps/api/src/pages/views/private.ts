@@ -40,6 +40,7 @@ export const formView = view<{
   customerName: string
   /** Made safe by the forms feature. */
   html: string
+  revision: string
   signed?: string
   typed?: string
   fault?: string
@@ -49,6 +50,7 @@ export const formView = view<{
 <div class="card prose"><%~ it.html %></div>
 <% if (!it.signed) { %>
   <form method="post" class="card">
+    <input type="hidden" name="revision" value="<%= it.revision %>">
     ${input('Your full name', 'name', 'autocomplete="name" maxlength="120" value="<%= it.typed ?? \'\' %>"')}
     <p class="quiet">By typing your name and pressing Sign, you agree to the text above.</p>
     <button>Sign</button>
