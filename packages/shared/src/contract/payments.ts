@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { id, localInstant, priceMinor, requiredText } from './fields'
+import { id, localInstant, optional, priceMinor, requiredText } from './fields'
 import { route } from './route'
 
 export const paymentStatus = z.enum(['pending', 'paid', 'failed', 'expired'])
@@ -38,7 +38,7 @@ export const paymentRequestInput = z.object({
   customerId: id,
   amountMinor: priceMinor,
   description: requiredText(200),
-  productId: id.nullish(),
+  productId: optional(id),
   bookingId: id.nullish(),
 })
 

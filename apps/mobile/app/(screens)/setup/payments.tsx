@@ -1,0 +1,1 @@
+export { PaymentsSetupScreen as default } from '@/features/payments/PaymentsSetupScreen'
