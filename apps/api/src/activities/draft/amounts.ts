@@ -35,6 +35,8 @@ const NOT_MORE_DIGITS = String.raw`(?![.,'’]?\d)`
 /** What follows a number that is finished, and isn't counting something else. */
 const THEN_STOP = String.raw`(?=$|[.,;!)](?!\d)|\n| (?:each|per|pp|a|an|for|and|or|[-–])${WORD_END})`
 
+const isAlsoAClockTime = (figure = '') => /^([01]?\d|2[0-3])\.[0-5]\d$/.test(figure)
+
 /** Readers of amounts in minor units. An amount in another currency reads as NaN. */
 export function amountReaders(currency: string): Reader[] {
   const unit = 10 ** currencyDigits(currency)
@@ -93,7 +95,9 @@ export function amountReaders(currency: string): Reader[] {
           /^ ?(pp|per (person|head)|a head)\b/i.test(after) ||
           (hasCents && /^ (each|per|a (class|session))\b/i.test(after))
         const isCount = /\b(max\w*|limit\w*|up to|at|ages?|aged)\W*$/i.test(before)
-        return isNamed || (isPerHead && !isCount) ? amount(parts) : undefined
+        // 32.50 by itself is a price, but 16.50 could be a time of day.
+        const standsAlone = hasCents && !before && !after && !isAlsoAClockTime(parts.figure)
+        return isNamed || standsAlone || (isPerHead && !isCount) ? amount(parts) : undefined
       },
     },
   ]

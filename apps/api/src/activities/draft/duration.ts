@@ -29,7 +29,7 @@ function minutesIn(fraction = ''): number {
 const stated: Reader[] = [
   {
     // 45–60 minutes, one or two hours
-    pattern: pattern`${START}(?!${FRACTION})(?<least>${COUNT})(?: ?[-–/] ?(?=\d)| to | or )(?<most>${COUNT})[ -]?(?:${HOURS}|${MINUTES})${WORD_END}`,
+    pattern: pattern`${START}(?!${FRACTION})(?<least>${COUNT})(?: ?[-–/] ?(?=\d)| to | or |(?<=between [\w.]+) and )(?<most>${COUNT})[ -]?(?:${HOURS}|${MINUTES})${WORD_END}`,
     read: ({ least = '', most = '' }, { before }) =>
       numberOf(least) < numberOf(most) && !/\b(level|ages?|stage|grade|under|over) ?$/i.test(before)
         ? NaN
@@ -110,8 +110,8 @@ const startAndEnd: Reader = {
 const isAboutSomethingElse = beside(
   pattern`\b(?:arriv\w+|cancel\w*|within|every|first|last|final|includes?|including|incl|plus|extra|followed by|(?:ends?|ending|starts?|finish\w*) with)
     (?: (?:a|an|about|at least|up to|with))* $`,
-  pattern`^['’]?s?['’]? (?:before\w*|early|earlier|notice|ahead|prior|in advance|late|after\w*|away|from (?:the|town)|(?:walk|drive) from|apart|between
-    |(?:of )?(?:[${LETTERS}]+ )?(?:break|warm[ -]?up|cool[ -]?down|briefing|cancellation|induction))\b`,
+  pattern`^['’]?s?['’]? (?:before\w*|early|earlier|notice|ahead|prior|in advance|late|after\w*|away|from (?:the|town)|(?:walk|drive) from|apart|between|rounds?|intervals?|holds?|sets?|rests?
+    |(?:of )?(?:[${LETTERS}]+ )?(?:break|warm[ -]?up|cool[ -]?down|briefing|cancellation))\b`,
 )
 
 const isTheWhole = beside(

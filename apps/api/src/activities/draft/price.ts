@@ -22,8 +22,8 @@ const IS = `(?:'s|:| -| is| are| go| costs?| at| for| of| just| only| available|
 const isAboutSomethingElse = beside(
   pattern`\b(?:${EXTRAS}|${OFFERS} (?:one|class|session|lesson|visit|time|week|go|offer|price)|early[ -]bird|monthly|(?:block|pack|bundle|course)(?: of ${COUNT})?(?: [${LETTERS}]+es| [${LETTERS}]+ns)?(?<=(?:block|pack|bundle|\d|s))|pass|${COUNT} (?:classes|sessions|lessons|weeks|visits))${IS}
     |(?:^|\bor |\bbuy |\bbook )${COUNT} for $|\bweeks? course${IS}
-    |\b(?:was|save|saves|worth|win|from|between|up to|under|over|plus|extra|additional|add|lose|lift\w*|weigh\w*|instead of|not|used to be|suggested)(?: an?| of| to| just| only)* $|\+ ?$|(?:^| )[-−]$`,
-  pattern`^ ?(?:(?:a|an|per|each|for|for a|for the|for your|on|to|/) ?)?(?:(?:whole|full|refundable|half) )?(?:${EXTRAS}|${BUNDLES}|${OFFERS}|off|extra|more|less|kettlebells?|dumbbells?|weights?)\b
+    |\b(?:was|save|saves|worth|win|from|start\w* at|as (?:little|low) as|at least|minimum|between|up to|under|over|plus|extra|additional|add|lose|lift\w*|weigh\w*|instead of|not|used to be|suggested)(?: an?| of| to| just| only)* $|\+ ?$|(?:^| )[-−]$`,
+  pattern`^ ?(?:(?:a|an|per|each|for|for a|for the|for your|on|to|/) ?)?(?:(?:whole|full|refundable|half) )?(?:${EXTRAS}|${BUNDLES}|${OFFERS}|off|extra|more|less|upwards|and up|minimum|kettlebells?|dumbbells?|weights?)\b(?! (?:\w+ ){0,3}(?:included|provided|free)\b)
     |^ (?:for|per) (?:an? |the |all )?${COUNT}(?![ -]?(?:[\d.,½]|min|h\b|h\d|hr|hour|and a|m\b|years?|to \d))\b|^ ?(?:[-–]|to) ?[£$€]?\d+(?![\d.:]| ?(?:min|h|m\b|[ap]m|people|places|spots))|^\+(?! ?\S*\d)`,
 )
 
@@ -91,9 +91,11 @@ export function readPrice(text: string, currency: string): { mentions: Price[]; 
   const freeForAll = frees.filter(
     (mention) => !isAboutSomethingElse(mention) && !isReduced(mention),
   )
-  const chosen: Price | undefined =
-    charged.length > 0
-      ? agreed(amounts.length === 1 ? charged : [], unreduced, unreduced.filter(isStandard))
-      : agreed(freeForAll)
+  const candidates = [...unreduced, ...freeForAll]
+  const chosen: Price | undefined = agreed(
+    candidates,
+    candidates.filter(isStandard),
+    mentions.length === 1 ? charged : [],
+  )
   return { mentions, chosen: chosen && chosen.value <= limits.priceMinor ? chosen : undefined }
 }

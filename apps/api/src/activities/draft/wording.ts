@@ -12,11 +12,11 @@ const TIME = String.raw`\d\d?(?:[:.h]\d\d ?(?:[ap]m)?| ?[ap]m)`
 const titled = pattern`(?:\b(?:called|named|titled|call it|calling it):? |\b(?:name|title): ?)["“'‘]?(?<name>[^"”\n,.;:!?()${GAP}]+)|["“](?<quoted>[^"”\n]{2,60})["”]`
 
 const leadIn = pattern`^(?:[\s${GAP}*#>"'‘“–—-]|(?:hi|hello|hey|ok|okay|so|please|can you|could you|let['’]s|(?:i|we)(?:['’](?:d|m|re|ll|ve))?|would|am|are|will|be|want|wanna|like|need|going|to
-  |add|adding|create|set up|make|start|starting|launch|launching|introducing|offer|offering|do|doing|have|got|teach|teaching|host|hosting|(?<=(?:we|i|to|['’]re|['’]m|are|be) )run(?:ning)?
+  |add|adding|create|set up|make|start|starting|launch|launching|introducing|offer|offering|do|doing|have|got|teach|teaching|host|hosting|hold|holding|(?<=(?:we|i|to|['’]re|['’]m|are|be) )run(?:ning)?
   |join us|come and try|come to|try|this is|it['’]?s|it is|there['’]s|a|an|the|our|my|brand new|new|weekly|activity|of|for|long|about|around|just|only|every|on|at|each|per person|pp
   |${DAYS}(?: (?:mornings?|afternoons?|evenings?|nights?))?(?= (?:at|we|i|from|\d)|$)|${TIME})(?![${LETTERS}\d'’-]))+`
 
-const tail = pattern`(?:${GAP}| [-–—/@] |: |:$| (?:with|on|at|every|each|that|which|where|who|lasting|lasts|runs|takes|costs?|costing|priced?|is|are|it['’]?s|from|in (?:the|our|a|studio|room)|led by|taught|aimed|suitable|open to|ages?|aged|max\w*|up to|about|around|approx\w*|roughly|just|only|all levels|starting|starts|using
+const tail = pattern`(?:${GAP}| [-–—/@] |: |:$| (?:with|on|at|every|each|this|next|today|tomorrow|tonight|\d+ ?(?:[-–]|to) ?\d+|that|which|where|who|lasting|lasts|runs|takes|costs?|costing|priced?|is|are|it['’]?s|from|in (?:the|our|a|studio|room)|led by|taught|aimed|suitable|open to|ages?|aged|max\w*|up to|about|around|approx\w*|roughly|just|only|all levels|starting|starts|using
   |for(?! (?:[${LETTERS}]+ )?(?:beginners|kids|children|teens|toddlers|seniors|adults|women|men|mums|runners|cyclists|couples|families|babies|improvers)(?! (?:aged?|under|over|\d)))|${DAYS}|${TIME})(?![${LETTERS}\d'’-]))`
 
 const notAName = pattern`^(?:(?:class|session|lesson|activity|price|cost|duration|length|free$|each|per|max\w*|ages?|aged|bring|arrive|lasts?|costs?|not|no|something|up to|drop[ -]?in$|mornings?$|evenings?$)(?![${LETTERS}-])|(?:\d+|${NUMBER_WORDS}) (?:people|places|spots|max))`
