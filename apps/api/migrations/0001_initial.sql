@@ -110,6 +110,20 @@ CREATE TABLE "cover_requests" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "customer_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"total" integer NOT NULL,
+	"added" integer NOT NULL,
+	"known" integer NOT NULL,
+	"granted" integer NOT NULL,
+	"error_count" integer NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"advanced_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "customer_imports_businessId_unique" UNIQUE("business_id")
+);
+--> statement-breakpoint
 CREATE TABLE "customers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -353,6 +367,7 @@ ALTER TABLE "cover_requests" ADD CONSTRAINT "cover_requests_business_id_business
 ALTER TABLE "cover_requests" ADD CONSTRAINT "cover_requests_session_id_fk" FOREIGN KEY ("business_id","session_id") REFERENCES "public"."sessions"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cover_requests" ADD CONSTRAINT "cover_requests_from_user_id_fk" FOREIGN KEY ("business_id","from_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cover_requests" ADD CONSTRAINT "cover_requests_to_user_id_fk" FOREIGN KEY ("business_id","to_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_imports" ADD CONSTRAINT "customer_imports_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_requests" ADD CONSTRAINT "form_requests_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_requests" ADD CONSTRAINT "form_requests_template_id_fk" FOREIGN KEY ("business_id","template_id") REFERENCES "public"."form_templates"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -409,7 +424,7 @@ CREATE UNIQUE INDEX "cover_requests_one_open" ON "cover_requests" USING btree ("
 CREATE INDEX "customers_business_id_email_index" ON "customers" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "customers_business_id_phone_index" ON "customers" USING btree ("business_id","phone");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id") WHERE "customers"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "customers_search_text_index" ON "customers" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "customers_search_text_index" ON "customers" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "form_requests_customer_id_index" ON "form_requests" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "form_requests_unsigned" ON "form_requests" USING btree ("business_id","sent_at","id") WHERE "form_requests"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "idempotency_keys_business_id_index" ON "idempotency_keys" USING btree ("business_id");--> statement-breakpoint

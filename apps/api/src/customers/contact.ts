@@ -28,7 +28,7 @@ const PHONE_LIKE = /(?<!\S)[+(]{0,2}\d[\d\s()./‑–-]{2,}[\d)](?!\S)/g
 function phoneDigits(typed: string, country: string | null): string {
   const whole = parsePhone(typed, country)
   if (typed.includes('+')) return whole?.number ?? `+${typed.replace(/\(0\)|\D/g, '')}`
-  return whole?.nationalNumber ?? typed.replace(/\D/g, '').replace(/^00?/, '')
+  return (whole?.nationalNumber ?? typed.replace(/\D/g, '')).replace(/^00?/, '')
 }
 
 /** What a customer's search text must all contain to match a query. */

@@ -1,6 +1,8 @@
 import type { CustomerSummary } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
-import { and, eq, isNull, like, ne, or, sql } from 'drizzle-orm'
+import { and, eq, isNull, like, ne, or, sql, type SQL } from 'drizzle-orm'
+import { unionAll } from 'drizzle-orm/pg-core'
+import { owned } from '../database/columns'
 import { Database } from '../database/database'
 import { pageOf } from '../database/paging'
 import type { Tenant } from '../http/handle'
@@ -15,26 +17,74 @@ const summary = { id, name, email, phone }
 
 const literally = (text: string) => text.replace(/[\\%_]/g, '\\$&')
 
-@Injectable()
-export class CustomerSearch {
-  constructor(private readonly db: Database) {}
+/** A trigram index can't look up anything shorter. */
+const INDEXED_LENGTH = 3
+const MOST_INDEXED_WORDS = 3
 
-  async find({ businessId, country }: Tenant, { q = '', cursor }: { q?: string; cursor?: string }) {
-    const rows = await this.db.orm
+const given = sql.placeholder
+const NO_ID = '00000000-0000-0000-0000-000000000000'
+const PAST_ANY_LETTER = '\u{10ffff}'
+
+/**
+ * Names that start with the first word come first, straight off the index by name. Only when they
+ * don't fill the page does the second half run, which finds the words anywhere.
+ */
+function prepareSearch({ orm }: Database, indexedWords: number) {
+  const half = (...conditions: SQL[]) =>
+    orm
       .select(summary)
       .from(customers)
       .where(
         and(
-          eq(customers.businessId, businessId),
+          eq(customers.businessId, given('businessId')),
           isNull(customers.deletedAt),
-          ...queryWords(q, country).map((word) => like(searchText, `%${literally(word)}%`)),
-          cursor
-            ? sql`(search_text, id) > (select c.search_text, c.id from customers c where c.business_id = ${businessId} and c.id = ${cursor})`
-            : undefined,
+          ...conditions,
+          sql`search_text like all(${given('patterns')}::text[])`,
         ),
       )
       .orderBy(searchText, id)
-      .limit(PAGE + 1)
+      .limit(sql.raw(String(PAGE + 1)) as never)
+  const starting = half(
+    sql`(search_text, id) > (${given('startsAfter')}, ${given('afterId')})`,
+    sql`search_text < ${given('startsBefore')}`,
+  )
+  const holding = half(
+    sql`${given('first')} <> '' and not starts_with(search_text, ${given('first')})`,
+    sql`(search_text, id) > (${given('holdsAfter')}, ${given('afterId')})`,
+    ...Array.from({ length: indexedWords }, (_, n) => like(searchText, given(`word${n}`))),
+  )
+  return unionAll(starting, holding)
+    .limit(sql.raw(String(PAGE + 1)) as never)
+    .prepare(`search_customers_${indexedWords}`)
+}
+
+@Injectable()
+export class CustomerSearch {
+  private readonly statements: ReturnType<typeof prepareSearch>[] = []
+
+  constructor(private readonly db: Database) {}
+
+  async find({ businessId, country }: Tenant, { q = '', cursor }: { q?: string; cursor?: string }) {
+    const words = queryWords(q, country)
+    const [first = ''] = words
+    const anywhere = (word: string) => `%${literally(word)}%`
+    const indexed = words
+      .filter((word) => word.length >= INDEXED_LENGTH)
+      .slice(0, MOST_INDEXED_WORDS)
+    const last = cursor && (await this.searchTextOf(businessId, cursor))
+    const startsBefore = first + PAST_ANY_LETTER
+    const inFirstHalf = !last || last.startsWith(first)
+    const statement = (this.statements[indexed.length] ??= prepareSearch(this.db, indexed.length))
+    const rows = await statement.execute({
+      businessId,
+      first,
+      startsAfter: inFirstHalf ? last || first : startsBefore,
+      startsBefore,
+      holdsAfter: inFirstHalf ? '' : last,
+      afterId: last ? cursor : NO_ID,
+      patterns: words.map(anywhere),
+      ...Object.fromEntries(indexed.map((word, n) => [`word${n}`, anywhere(word)])),
+    })
     return pageOf(rows, PAGE, (row) => row.id)
   }
 
@@ -65,5 +115,13 @@ export class CustomerSearch {
       )
       .orderBy(name, id)
       .limit(MOST_DUPLICATES)
+  }
+
+  private async searchTextOf(businessId: string, customerId: string) {
+    const [row] = await this.db.orm
+      .select({ searchText })
+      .from(customers)
+      .where(owned(customers, businessId, customerId))
+    return row?.searchText
   }
 }

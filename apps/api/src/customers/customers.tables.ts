@@ -27,6 +27,7 @@ export const customers = pgTable(
     index('customers_by_name')
       .on(t.businessId, t.searchText, t.id)
       .where(sql`${t.deletedAt} is null`),
-    index().using('gin', t.searchText.op('gin_trgm_ops')),
+    // A list of pending entries would be read in full by every search.
+    index().using('gin', t.searchText.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
   ],
 )
