@@ -43,7 +43,11 @@ async function boot() {
       const reply = await inject(app.getHttpAdapter().getInstance(), { ...request, payload })
       // So that no mail is left over for the next test.
       await app.get(MailQueue).idle()
-      return { status: reply.statusCode, headers: reply.headers, text: reply.body }
+      const isPicture = String(reply.headers['content-type']).startsWith('image/')
+      const body = isPicture
+        ? { base64: reply.rawPayload.toString('base64') }
+        : { text: reply.body }
+      return { status: reply.statusCode, headers: reply.headers, ...body }
     },
     mail: () => mailer.sent.map(({ to, subject, text, code }) => ({ to, subject, text, code })),
     sql: async ({ text, values }) => (await database.run(text, values)).rows,

@@ -128,7 +128,9 @@ export const standIn = {
     if (fault.loseReply) throw lost
     const data =
       config.responseType === 'arraybuffer'
-        ? new TextEncoder().encode(reply.text).buffer
+        ? new Uint8Array(
+            reply.base64 ? Buffer.from(reply.base64, 'base64') : Buffer.from(reply.text),
+          ).buffer
         : reply.text
     return { status: reply.status, statusText: '', headers: reply.headers, data, config }
   },

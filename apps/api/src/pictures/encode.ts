@@ -46,9 +46,16 @@ async function encode(file: Buffer, field: string): Promise<Encoded> {
   image
     .autoOrient()
     .resize(limits.pictureEdge, limits.pictureEdge, { fit: 'inside', withoutEnlargement: true })
-  const output = hasAlpha ? image.png() : image.jpeg({ quality: 80 })
-  const data = await inTurn(() => output.toBuffer()).catch(unreadable)
-  return { type: hasAlpha ? 'image/png' : 'image/jpeg', data }
+  const { data, info } = await inTurn(() =>
+    image.raw().toBuffer({ resolveWithObject: true }),
+  ).catch(unreadable)
+
+  const pixels = () =>
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
+  // A screenshot has an alpha channel that it doesn't use, and is far smaller as a JPEG.
+  return hasAlpha && !(await pixels().stats()).isOpaque
+    ? { type: 'image/png', data: await pixels().png().toBuffer() }
+    : { type: 'image/jpeg', data: await pixels().jpeg({ quality: 80 }).toBuffer() }
 }
 
 /** Slow, so call it before a transaction opens. */

@@ -3,10 +3,12 @@ import { useMembership } from '@/api/account'
 import { ListCard } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
+import { useLeaveBusiness } from '@/features/staff/useLeaveBusiness'
 import { confirmSignOut } from '@/features/sync/confirmSignOut'
 
 export function AccountScreen() {
-  const { user } = useMembership()
+  const { user, business } = useMembership()
+  const leave = useLeaveBusiness()
   return (
     <Screen title="Account" subtitle={user.email}>
       <ListCard>
@@ -24,6 +26,7 @@ export function AccountScreen() {
         />
       </ListCard>
       <ListCard>
+        <ListRow danger icon="exit-outline" title={`Leave ${business.name}`} onPress={leave} />
         <ListRow
           danger
           icon="log-out-outline"
