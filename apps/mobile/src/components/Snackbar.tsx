@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useRef } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { create } from 'zustand'
 import { column, radius, spacing, themedStyles } from '@/theme'
@@ -5,6 +6,7 @@ import { Tappable } from './Tappable'
 import { Text } from './Text'
 
 const SHOWN_MS = 6000
+const MOST_QUEUED = 3
 
 interface Snack {
   message: string
@@ -23,6 +25,23 @@ export function showSnack(message: string, action?: Snack['action']): void {
   useSnack.setState({ snack })
   AccessibilityInfo.announceForAccessibility(message)
   setTimeout(() => hide(snack), SHOWN_MS)
+}
+
+/** For news that nobody asked for: it waits its turn, so it never takes the place of an Undo. */
+export function useSnackQueue(): (snack: Snack) => void {
+  const waiting = useRef<Snack[]>([])
+  const showNext = useCallback(() => {
+    const next = useSnack.getState().snack ? undefined : waiting.current.shift()
+    if (next) showSnack(next.message, next.action)
+  }, [])
+  useEffect(() => useSnack.subscribe(showNext), [showNext])
+  return useCallback(
+    (snack) => {
+      waiting.current = [...waiting.current, snack].slice(-MOST_QUEUED)
+      showNext()
+    },
+    [showNext],
+  )
 }
 
 /** For a write with no form to show its failure in. */

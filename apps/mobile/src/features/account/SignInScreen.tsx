@@ -1,7 +1,6 @@
 import { codeProof, routes } from '@business-day/shared'
 import { useState } from 'react'
-import { signIn, useAccount } from '@/api/account'
-import { api } from '@/api/client'
+import { useAccount } from '@/api/account'
 import { useWrite } from '@/api/hooks'
 import { Button } from '@/components/Button'
 import { TextField } from '@/components/form/fields'
@@ -10,6 +9,8 @@ import { useSchemaForm } from '@/components/form/useSchemaForm'
 import { Notice } from '@/components/Notice'
 import { showFailure, showSnack } from '@/components/Snackbar'
 import { Text } from '@/components/Text'
+import { PasskeySignIn } from '@/features/passkeys/PasskeySignIn'
+import { proveIdentity } from './proveIdentity'
 
 const page = { title: 'Business Day', subtitle: 'Sign in', back: false, askBeforeLeaving: false }
 
@@ -54,6 +55,7 @@ function EmailStep({ onSent }: { onSent: (email: string) => void }) {
             autoCorrect={false}
             onSubmitEditing={submit}
           />
+          <PasskeySignIn />
         </>
       )}
     </FormScreen>
@@ -64,15 +66,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
   const form = useSchemaForm(codeProof, { email, code: '' })
   const resend = useWrite(routes.startSignIn)
   return (
-    <FormScreen
-      {...page}
-      form={form}
-      submitLabel="Sign in"
-      onSubmit={async (body) => {
-        const { token } = await api.call(routes.verifySignIn, { body })
-        await signIn(token, await api.call(routes.me, {}, { token }))
-      }}
-    >
+    <FormScreen {...page} form={form} submitLabel="Sign in" onSubmit={proveIdentity}>
       {(submit) => (
         <>
           <Text>We sent a 6-digit code to {email}. It lasts 10 minutes.</Text>
@@ -84,6 +78,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
             autoFocus
             onSubmitEditing={submit}
           />
+          <PasskeySignIn email={email} />
           <Button
             kind="plain"
             label="Send a new code"

@@ -1,0 +1,1 @@
+export { CoverScreen as default } from '@/features/cover/CoverScreen'

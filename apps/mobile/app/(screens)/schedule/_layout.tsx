@@ -1,0 +1,1 @@
+export { ScheduleNavigator as default } from '@/features/schedule/ScheduleNavigator'

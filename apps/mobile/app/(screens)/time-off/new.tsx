@@ -1,0 +1,1 @@
+export { NewTimeOffScreen as default } from '@/features/time-off/NewTimeOffScreen'

@@ -1,0 +1,1 @@
+export { MonthGrid as Month } from './MonthGrid'
