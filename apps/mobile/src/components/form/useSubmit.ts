@@ -21,10 +21,13 @@ export function useSubmit<Input extends FieldValues, Output>(
     if (faults.length === 0) setFailure(error)
   }
 
+  // The router acts a moment after `onSubmit` asks it to, and must not find unsaved changes then.
+  const markSaved = () => form.reset(form.getValues(), { keepValues: true })
+
   function submit() {
     if (isSubmitting) return
     setFailure(undefined)
-    void form.handleSubmit((values) => onSubmit(values).catch(report))()
+    void form.handleSubmit((values) => onSubmit(values).then(markSaved, report))()
   }
 
   return { submit, failure, isSubmitting, isDirty }
