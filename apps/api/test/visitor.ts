@@ -54,3 +54,6 @@ export async function openOnlineStudio(server, details = {}) {
     },
   }
 }
+
+/** Text that would break out of an element or an attribute if it weren't escaped. */
+export const markup = `"'><script>x</script><img src=x>`

@@ -1,4 +1,9 @@
-import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common'
+import {
+  Injectable,
+  type OnApplicationBootstrap,
+  type OnModuleDestroy,
+  type OnModuleInit,
+} from '@nestjs/common'
 import PgBoss from 'pg-boss'
 import { Housekeeping } from '../core/housekeeping'
 import { Log } from '../core/log'
@@ -114,10 +119,14 @@ export class MailQueue implements OnModuleInit, OnApplicationBootstrap, OnModule
       await this.postman.deliver(job.id, job.data)
       await this.boss.deleteJob(QUEUE, job.id)
     } catch (error) {
+      await this.boss.fail(QUEUE, job.id)
       // A mail server's reply can quote the address, so only its codes are logged or kept.
       const { code, responseCode } = Object(error) as { code?: string; responseCode?: number }
-      this.log.error('mail was not sent, and will be tried again', responseCode ? `${code} ${responseCode}` : error, { job: job.id })
-      await this.boss.fail(QUEUE, job.id)
+      this.log.error(
+        'mail was not sent, and will be tried again',
+        responseCode ? `${code} ${responseCode}` : error,
+        { job: job.id },
+      )
     }
     return true
   }
