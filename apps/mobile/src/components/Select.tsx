@@ -1,10 +1,8 @@
 import { matchesSearch } from '@business-day/shared'
 import { useState } from 'react'
-import { ListCard } from './Card'
 import type { Option } from './Chips'
-import { Icon } from './Icon'
 import { PickerButton, SearchInput, type LabelledProps } from './Input'
-import { ListRow } from './ListRow'
+import { RadioList } from './RadioList'
 import { Sheet } from './Sheet'
 import { Text } from './Text'
 
@@ -41,24 +39,15 @@ export function Select<Value extends string>({
           {options.length >= SEARCH_FROM && (
             <SearchInput label="Search" value={query} onChangeText={setQuery} />
           )}
-          <ListCard>
-            {matches.slice(0, MOST_SHOWN).map((option) => (
-              <ListRow
-                key={option.value}
-                role="radio"
-                aria-checked={option.value === value}
-                title={option.label}
-                detail={option.detail}
-                trailing={
-                  <Icon name={option.value === value ? 'radio-button-on' : 'radio-button-off'} />
-                }
-                onPress={() => {
-                  onChange(option.value)
-                  close()
-                }}
-              />
-            ))}
-          </ListCard>
+          <RadioList
+            label={labels.label}
+            options={matches.slice(0, MOST_SHOWN)}
+            value={value}
+            onChange={(chosen) => {
+              onChange(chosen)
+              close()
+            }}
+          />
           {matches.length === 0 && <Text color="quiet">Nothing to choose from.</Text>}
           {matches.length > MOST_SHOWN && <Text color="quiet">Search to find the rest.</Text>}
         </Sheet>

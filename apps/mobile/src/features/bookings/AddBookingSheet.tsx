@@ -1,4 +1,9 @@
-import { plural, sessionTitle, type Customer, type SessionSummary } from '@business-day/shared'
+import {
+  plural,
+  sessionTitle,
+  type CustomerSummary,
+  type SessionSummary,
+} from '@business-day/shared'
 import { useState } from 'react'
 import { Avatar } from '@/components/Avatar'
 import { Button } from '@/components/Button'
@@ -15,7 +20,7 @@ interface Props {
 
 /** A booking or a walk-in: find or add the customer, see how it is paid, and book. */
 export function AddBookingSheet({ session, onClose }: Props) {
-  const [customer, setCustomer] = useState<Customer>()
+  const [customer, setCustomer] = useState<CustomerSummary>()
   return (
     <Sheet
       title="Add booking"

@@ -6,7 +6,6 @@ import {
   type SessionSummary,
 } from '@business-day/shared'
 import { router, type Href } from 'expo-router'
-import { useState } from 'react'
 import { useMembership } from '@/api/account'
 import { useWrite } from '@/api/hooks'
 import { useNow } from '@/api/useNow'
@@ -15,6 +14,7 @@ import { Failure } from '@/components/Failure'
 import type { IconName } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
 import { showSnack } from '@/components/Snackbar'
+import { useSheetWrite } from '@/components/useSheetWrite'
 import { useCheckInTap } from '@/features/sync'
 import { doorIsOpen } from '@/features/today/standing'
 import { confirm } from '@/platform/dialogs'
@@ -39,7 +39,7 @@ export function BookingActions({ session, row, onUndo, onOpen, onClose }: Props)
   const noShow = useWrite(routes.markNoShow)
   const reverse = useWrite(routes.reverseNoShow)
   const paid = useWrite(routes.markPaid)
-  const [error, setError] = useState<Error>()
+  const { finish, error } = useSheetWrite(onClose)
   const busy = noShow.isPending || reverse.isPending || paid.isPending
 
   const { bookingId, customerId, name, status } = row
@@ -48,19 +48,13 @@ export function BookingActions({ session, row, onUndo, onOpen, onClose }: Props)
   const atDesk = may('book')
   const owed = atDesk && row.toPayMinor > 0 && formatMoney(row.toPayMinor, business.currency)
 
-  function finish(write: Promise<unknown>, message: string) {
-    setError(undefined)
-    write.then(() => {
-      onClose()
-      showSnack(message)
-    }, setError)
-  }
+  const send = (write: Promise<unknown>, message: string) => finish(write, () => showSnack(message))
 
   // Nothing takes a payment back, so this one asks first.
   async function markPaid() {
     const question = { title: `Has ${name} paid ${owed}?`, message: 'This can’t be undone.' }
     if (await confirm({ ...question, yes: 'Mark paid', no: 'Not yet' }))
-      finish(paid.mutateAsync(input), `${name} has paid ${owed}`)
+      send(paid.mutateAsync(input), `${name} has paid ${owed}`)
   }
 
   const leaveFor = (href: Href) => () => {
@@ -98,11 +92,11 @@ export function BookingActions({ session, row, onUndo, onOpen, onClose }: Props)
         {toCome &&
           !whyNoShowsWait(session, now) &&
           action('Mark no-show', 'person-remove-outline', () =>
-            finish(noShow.mutateAsync(input), `${name} is marked as a no-show`),
+            send(noShow.mutateAsync(input), `${name} is marked as a no-show`),
           )}
         {status === 'noShow' &&
           action('Reverse no-show', 'person-add-outline', () =>
-            finish(reverse.mutateAsync(input), `${name} has their place back`),
+            send(reverse.mutateAsync(input), `${name} has their place back`),
           )}
         {atDesk &&
           toCome &&

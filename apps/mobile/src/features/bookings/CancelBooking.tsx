@@ -5,6 +5,7 @@ import { Failure } from '@/components/Failure'
 import { Notice } from '@/components/Notice'
 import { showSnack } from '@/components/Snackbar'
 import { Loaded } from '@/components/States'
+import { useSheetWrite } from '@/components/useSheetWrite'
 
 interface Props {
   bookingId: string
@@ -17,6 +18,7 @@ export function CancelBooking({ bookingId, onCancelled }: Props) {
   // The notice can run out while the question is on screen.
   const summary = useRead(routes.bookingSummary, { params }, { refetchInterval: 15_000 })
   const cancel = useWrite(routes.cancelBooking)
+  const { finish, error } = useSheetWrite(onCancelled)
   return (
     <Loaded read={summary}>
       {({ customerName, creditSpent, cancelling }) => (
@@ -25,22 +27,16 @@ export function CancelBooking({ bookingId, onCancelled }: Props) {
             tone={cancelling.returnsCredit ? 'good' : creditSpent ? 'warning' : 'quiet'}
             message={cancelling.message}
           />
-          <Failure error={cancel.error} />
+          <Failure error={error} />
           <Button
             kind="danger"
             label="Cancel booking"
             busy={cancel.isPending}
             onPress={() =>
-              cancel.mutate(
-                { params },
-                {
-                  onSuccess: (after) => {
-                    onCancelled()
-                    const credit = after.creditSpent ? ' Credit not returned.' : ' Credit returned.'
-                    showSnack(`${customerName}’s booking is cancelled.${creditSpent ? credit : ''}`)
-                  },
-                },
-              )
+              finish(cancel.mutateAsync({ params }), (after) => {
+                const credit = after.creditSpent ? ' Credit not returned.' : ' Credit returned.'
+                showSnack(`${customerName}’s booking is cancelled.${creditSpent ? credit : ''}`)
+              })
             }
           />
         </>

@@ -19,6 +19,7 @@ import { RadioList } from '@/components/RadioList'
 import { showSnack } from '@/components/Snackbar'
 import { Stack } from '@/components/Stack'
 import { Loaded } from '@/components/States'
+import { useSheetWrite } from '@/components/useSheetWrite'
 import { SellProduct } from '@/features/products/SellProduct'
 import { useCheckInTap } from '@/features/sync'
 import { doorIsOpen } from '@/features/today/standing'
@@ -44,9 +45,9 @@ export function ConfirmBooking(props: Props) {
       <>
         <SectionTitle title="Sell a pack or pass" />
         <SellProduct
-          customerId={customer.id}
+          customer={customer}
           // The new pack has to be on offer before Book can be tapped.
-          onSold={() => void preview.refetch().then(() => setSelling(false))}
+          onDone={() => void preview.refetch().then(() => setSelling(false))}
         />
         <Button kind="plain" label="Back to the booking" onPress={() => setSelling(false)} />
       </>
@@ -65,6 +66,7 @@ function Choices({ session, customer, options, existing, onSell, onDone }: Choic
   const now = useNow()
   const checkIn = useCheckInTap()
   const book = useWrite(routes.createBooking)
+  const { finish, error } = useSheetWrite(onDone)
   const [chosenKey, setChosenKey] = useState<string>()
   const [arriving, setArriving] = useState(false)
   const chosen = options.find((option) => keyOf(option) === chosenKey) ?? options[0]
@@ -79,14 +81,9 @@ function Choices({ session, customer, options, existing, onSell, onDone }: Choic
   function send(andCheckIn: boolean) {
     setArriving(andCheckIn)
     const paying = { paidWith: chosen?.paidWith, entitlementId: chosen?.entitlement?.id }
-    book.mutateAsync({ body: { sessionId: session.id, customerId: customer.id, ...paying } }).then(
-      ({ id }) => {
-        if (andCheckIn) return admit(id)
-        onDone()
-        showSnack(`${customer.name} is booked`)
-      },
-      // `book.error` shows it.
-      () => {},
+    const body = { sessionId: session.id, customerId: customer.id, ...paying }
+    finish(book.mutateAsync({ body }), ({ id }) =>
+      andCheckIn ? checkIn(session.id, id) : showSnack(`${customer.name} is booked`),
     )
   }
 
@@ -131,7 +128,7 @@ function Choices({ session, customer, options, existing, onSell, onDone }: Choic
           />
         </>
       )}
-      <Failure error={book.error} />
+      <Failure error={error} />
       <Stack gap="sm">
         {open && (
           <Button
@@ -156,23 +153,16 @@ function Choices({ session, customer, options, existing, onSell, onDone }: Choic
 /** For when the last place goes while the sheet is open. */
 function JoinInstead({ session, customer, onDone }: Props) {
   const join = useWrite(routes.joinWaitingList)
-  const onSuccess = () => {
-    onDone()
-    showSnack(`${customer.name} is on the waiting list`)
-  }
+  const { finish, error } = useSheetWrite(onDone)
+  const send = () =>
+    finish(
+      join.mutateAsync({ params: { id: session.id }, body: { customerId: customer.id } }),
+      () => showSnack(`${customer.name} is on the waiting list`),
+    )
   return (
     <>
-      <Failure error={join.error} />
-      <Button
-        label="Add to waiting list"
-        busy={join.isPending}
-        onPress={() =>
-          join.mutate(
-            { params: { id: session.id }, body: { customerId: customer.id } },
-            { onSuccess },
-          )
-        }
-      />
+      <Failure error={error} />
+      <Button label="Add to waiting list" busy={join.isPending} onPress={send} />
     </>
   )
 }

@@ -19,6 +19,7 @@ import { ListRow } from '@/components/ListRow'
 import { Notice } from '@/components/Notice'
 import { Sheet } from '@/components/Sheet'
 import { showSnack } from '@/components/Snackbar'
+import { useSheetWrite } from '@/components/useSheetWrite'
 
 interface Props {
   booking: BookingSummary
@@ -34,10 +35,11 @@ export function ConfirmMove({ booking, to, onMoved, onClose }: Props) {
   // The booking is read again after the move, and this must not redraw as "from B to B".
   const [from] = useState(booking.session)
   const repriced = paymentAfterMove(booking, from, to)
-  const onSuccess = () => {
-    onMoved()
-    showSnack(`${booking.customerName} is moved to ${sessionTitle(to)}`)
-  }
+  const { finish, error } = useSheetWrite(onMoved)
+  const send = () =>
+    finish(move.mutateAsync({ params: { id: booking.id }, body: { sessionId: to.id } }), () =>
+      showSnack(`${booking.customerName} is moved to ${sessionTitle(to)}`),
+    )
   return (
     <Sheet title={`Move ${booking.customerName}?`} onClose={onClose}>
       <ListCard>
@@ -60,14 +62,8 @@ export function ConfirmMove({ booking, to, onMoved, onClose }: Props) {
             message="After a late move, cancelling doesn’t return the credit."
           />
         )}
-      <Failure error={move.error} />
-      <Button
-        label="Move booking"
-        busy={move.isPending}
-        onPress={() =>
-          move.mutate({ params: { id: booking.id }, body: { sessionId: to.id } }, { onSuccess })
-        }
-      />
+      <Failure error={error} />
+      <Button label="Move booking" busy={move.isPending} onPress={send} />
     </Sheet>
   )
 }

@@ -4,7 +4,7 @@ import {
   sessionTitle,
   whyNoWaiting,
   whyUnbookable,
-  type Customer,
+  type CustomerSummary,
   type SessionSummary,
   type WaitingEntry,
 } from '@business-day/shared'
@@ -21,6 +21,7 @@ import { Sheet } from '@/components/Sheet'
 import { showSnack } from '@/components/Snackbar'
 import { Stack } from '@/components/Stack'
 import { Empty, Loaded } from '@/components/States'
+import { useSheetWrite } from '@/components/useSheetWrite'
 import { CustomerSearch } from '@/features/customers/CustomerSearch'
 import { confirm } from '@/platform/dialogs'
 import { describePayment } from './words'
@@ -39,31 +40,28 @@ export function WaitingListSheet({ session, onClose }: Props) {
   const leave = useWrite(routes.leaveWaitingList)
   const book = useWrite(routes.bookFromWaitingList)
   const [adding, setAdding] = useState(false)
-  const [error, setError] = useState<Error>()
+  // Closing keeps the next person's Book from sliding under the same finger.
+  const booking = useSheetWrite(onClose)
+  const editing = useSheetWrite(() => setAdding(false))
   const closed = whyUnbookable(session, now)
   const cantWait = whyNoWaiting(session, now)
 
-  function attempt(write: Promise<unknown>) {
-    setError(undefined)
-    write.catch(setError)
+  function add({ id, name }: CustomerSummary) {
+    if (join.isPending) return
+    editing.finish(join.mutateAsync({ params, body: { customerId: id } }), () =>
+      showSnack(`${name} is on the waiting list`),
+    )
   }
 
-  async function add({ id }: Customer) {
-    await join.mutateAsync({ params, body: { customerId: id } })
-    setAdding(false)
-  }
-
-  // Closing keeps the next person's Book from sliding under the same finger.
-  async function bookNow({ id, name }: WaitingEntry) {
-    await book.mutateAsync({ params: { id } })
-    onClose()
-    showSnack(`${name} is booked`)
-  }
+  const bookNow = ({ id, name }: WaitingEntry) =>
+    booking.finish(book.mutateAsync({ params: { id } }), () => showSnack(`${name} is booked`))
 
   async function remove({ id, name }: WaitingEntry) {
     const question = { title: `Remove ${name}?`, message: 'They lose their place in the list.' }
     if (await confirm({ ...question, yes: 'Remove', no: 'Keep', destructive: true }))
-      await leave.mutateAsync({ params: { id } })
+      editing.finish(leave.mutateAsync({ params: { id } }), () =>
+        showSnack(`${name} is off the waiting list`),
+      )
   }
 
   const row = (entry: WaitingEntry, index: number) => (
@@ -79,13 +77,13 @@ export function WaitingListSheet({ session, onClose }: Props) {
               aria-label={`Book ${entry.name}`}
               kind={index === 0 ? 'primary' : 'outline'}
               disabled={book.isPending}
-              onPress={() => attempt(bookNow(entry))}
+              onPress={() => bookNow(entry)}
             />
           )}
           <IconButton
             icon="trash-outline"
             label={`Remove ${entry.name}`}
-            onPress={() => attempt(remove(entry))}
+            onPress={() => remove(entry)}
           />
         </Stack>
       }
@@ -99,9 +97,9 @@ export function WaitingListSheet({ session, onClose }: Props) {
       tall={adding}
       onClose={adding ? () => setAdding(false) : onClose}
     >
-      <Failure error={error} />
+      <Failure error={editing.error ?? booking.error} />
       {adding ? (
-        <CustomerSearch onPick={(customer) => !join.isPending && attempt(add(customer))} />
+        <CustomerSearch onPick={add} />
       ) : (
         <>
           {closed ? (

@@ -1,23 +1,26 @@
-import { describeProduct, formatMoney, routes, type Entitlement } from '@business-day/shared'
+import { describeProduct, formatMoney, routes, type Customer } from '@business-day/shared'
 import { useState } from 'react'
 import { useMembership } from '@/api/account'
 import { useRead, useWrite } from '@/api/hooks'
 import { Button } from '@/components/Button'
 import { Failure } from '@/components/Failure'
 import { RadioList } from '@/components/RadioList'
+import { showSnack } from '@/components/Snackbar'
 import { Empty, Loaded } from '@/components/States'
 import { Text } from '@/components/Text'
+import { useSheetWrite } from '@/components/useSheetWrite'
 
 interface Props {
-  customerId: string
-  onSold: (sold: Entitlement) => void
+  customer: Pick<Customer, 'id' | 'name'>
+  onDone: () => void
 }
 
 /** Picks a pack, pass or membership and records its sale. It goes inside a sheet. */
-export function SellProduct({ customerId, onSold }: Props) {
+export function SellProduct({ customer, onDone }: Props) {
   const { business, may } = useMembership()
   const products = useRead(routes.listProducts, {})
   const sell = useWrite(routes.sellProduct)
+  const { finish, error } = useSheetWrite(onDone)
   const [productId, setProductId] = useState<string>()
   const money = (minor: number) => formatMoney(minor, business.currency)
 
@@ -49,14 +52,17 @@ export function SellProduct({ customerId, onSold }: Props) {
             <Text variant="small" color="quiet">
               Take the money at the desk. It can be used from today.
             </Text>
-            <Failure error={sell.error} />
+            <Failure error={error} />
             <Button
               label={chosen ? `Sell for ${money(chosen.priceMinor)}` : 'Sell'}
               disabled={!chosen}
               busy={sell.isPending}
               onPress={() =>
                 chosen &&
-                sell.mutate({ body: { customerId, productId: chosen.id } }, { onSuccess: onSold })
+                finish(
+                  sell.mutateAsync({ body: { customerId: customer.id, productId: chosen.id } }),
+                  ({ name }) => showSnack(`Sold ${name} to ${customer.name}`),
+                )
               }
             />
           </>

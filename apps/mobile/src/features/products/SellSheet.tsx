@@ -1,6 +1,5 @@
 import type { Customer } from '@business-day/shared'
 import { Sheet } from '@/components/Sheet'
-import { showSnack } from '@/components/Snackbar'
 import { SellProduct } from './SellProduct'
 
 interface Props {
@@ -11,13 +10,7 @@ interface Props {
 export function SellSheet({ customer, onClose }: Props) {
   return (
     <Sheet title="Sell a pack or pass" subtitle={`To ${customer.name}`} onClose={onClose}>
-      <SellProduct
-        customerId={customer.id}
-        onSold={({ name }) => {
-          onClose()
-          showSnack(`Sold ${name} to ${customer.name}`)
-        }}
-      />
+      <SellProduct customer={customer} onDone={onClose} />
     </Sheet>
   )
 }
