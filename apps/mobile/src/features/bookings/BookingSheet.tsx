@@ -1,5 +1,5 @@
-import { clockOf, sessionTitle, type RosterRow } from '@business-day/shared'
-import { useState, type ComponentProps } from 'react'
+import { sessionTitle } from '@business-day/shared'
+import { useState } from 'react'
 import { useMembership } from '@/api/account'
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
@@ -11,18 +11,12 @@ import { flagsOf } from '@/features/session/flags'
 import { BookingActions, type BookingPage, type BookingProps } from './BookingActions'
 import { BookingHistory } from './BookingHistory'
 import { CancelBooking } from './CancelBooking'
+import { StatusPill } from './StatusPill'
 
 const titles: Record<BookingPage, string> = {
   cancel: 'Cancel this booking?',
   code: 'Booking code',
   history: 'History',
-}
-
-function statusOf({ status, checkInAt }: RosterRow): ComponentProps<typeof Pill> {
-  if (status === 'booked') return { label: 'Booked', icon: 'calendar-outline' }
-  if (status === 'cancelled') return { label: 'Cancelled', tone: 'bad', icon: 'close' }
-  if (status === 'noShow') return { label: 'No-show', tone: 'warning', icon: 'remove' }
-  return { label: checkInAt ? `In ${clockOf(checkInAt)}` : 'In', tone: 'good', icon: 'checkmark' }
 }
 
 /** A roster row's menu. Its pages swap inside the one sheet. */
@@ -49,7 +43,7 @@ export function BookingSheet(props: BookingProps) {
       ) : (
         <>
           <Stack row wrap gap="sm">
-            <Pill {...statusOf(row)} />
+            <StatusPill {...row} />
             {flagsOf({ ...row, note: '' }, business.currency).map((flag) => (
               <Pill key={flag.label} {...flag} />
             ))}

@@ -1,0 +1,1 @@
+export { UnsignedFormsScreen as default } from '@/features/forms/UnsignedFormsScreen'

@@ -1,0 +1,1 @@
+export { EditFormScreen as default } from '@/features/forms/FormEditor'

@@ -1,0 +1,1 @@
+export { NewFormScreen as default } from '@/features/forms/FormEditor'
