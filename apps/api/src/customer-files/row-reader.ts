@@ -38,6 +38,12 @@ function checked<T>(schema: z.ZodType<T>, value: string, label: string): T {
   return parsed.data
 }
 
+function saysSomething(cell: string, field: ImportField): boolean {
+  // Null and Nan are names too.
+  if (/name$/i.test(field)) return /[\p{L}\p{N}]/u.test(cell)
+  return cell !== '' && (field === 'notes' || !NOTHING.test(cell))
+}
+
 /** Gives a row's filled cells for a field. Mobile numbers come before other phones. */
 export function cellsBy(columns: Column[]) {
   const isMobile = ({ heading }: Column) => Number(/mobile|cell/i.test(heading))
@@ -46,12 +52,10 @@ export function cellsBy(columns: Column[]) {
     ([, a], [, b]) => isMobile(b) - isMobile(a),
   ))
     places.set(field, [...(places.get(field) ?? []), index])
-  const isName = (field: ImportField) => /name$/i.test(field)
   return ({ cells }: Row, field: ImportField): string[] =>
     (places.get(field) ?? [])
       .map((index) => cells[index] ?? '')
-      // Null and Nan are names too.
-      .filter((cell) => (isName(field) ? /[\p{L}\p{N}]/u.test(cell) : cell && !NOTHING.test(cell)))
+      .filter((cell) => saysSomething(cell, field))
 }
 
 /** The first value that reads, from cells that may each list several. */
