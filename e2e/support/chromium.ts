@@ -1,6 +1,6 @@
 import which from 'which'
 
-export const chromiumLaunch = (...args) => ({
+export const chromiumLaunch = (...args: string[]) => ({
   executablePath: process.env.CHROMIUM ?? which.sync('chromium'),
   args: [
     '--disable-background-networking',

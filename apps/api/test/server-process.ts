@@ -15,8 +15,13 @@ export async function startServer({
   cli = builtCli,
   nodeArgs = [],
   ...variables
+}: {
+  demo?: boolean
+  cli?: string
+  nodeArgs?: string[]
+  [variable: Uppercase<string>]: string | undefined
 } = {}) {
-  const env = {
+  const env: NodeJS.ProcessEnv = {
     PATH: process.env.PATH,
     PORT: String(await freePort()),
     LOG_LEVEL: 'warn',
@@ -30,12 +35,13 @@ export async function startServer({
   let output = ''
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk))
 
-  async function waitFor(find) {
-    while (!find()) {
-      const ended = await Promise.race([once(child.stdout, 'data').then(() => false), exited])
+  async function waitFor<Found>(find: () => Found | undefined): Promise<Found> {
+    for (;;) {
+      const found = find()
+      if (found) return found
+      const ended = await Promise.race([once(child.stdout, 'data').then(() => undefined), exited])
       if (ended) throw new Error(`The server exited with ${ended[0]}: ${output}`)
     }
-    return find()
   }
   await waitFor(() => output.includes('is running at'))
 
@@ -47,12 +53,12 @@ export async function startServer({
     now: Date.now,
     output: () => output,
     /** The next code printed for an address. */
-    codeFor(email) {
+    codeFor(email: string) {
       const index = codesRead.get(email) ?? 0
       codesRead.set(email, index + 1)
       return waitFor(() => output.split(`Code for ${email}: `)[index + 1]?.slice(0, 6))
     },
-    async stop(signal = 'SIGTERM') {
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal)
       return (await exited)[0]
     },
