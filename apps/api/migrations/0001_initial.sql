@@ -96,6 +96,7 @@ CREATE TABLE "check_in_events" (
 	"code" text,
 	"message" text,
 	"closed_at" timestamp with time zone,
+	"resolved_as" uuid,
 	CONSTRAINT "check_in_events_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -194,6 +195,11 @@ CREATE TABLE "customer_links" (
 	"kind" text NOT NULL,
 	"target_id" uuid NOT NULL,
 	CONSTRAINT "customer_links_targetId_unique" UNIQUE("target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "change_counts" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"count" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "locations" (
@@ -378,6 +384,7 @@ ALTER TABLE "issues" ADD CONSTRAINT "issues_business_id_businesses_id_fk" FOREIG
 ALTER TABLE "issues" ADD CONSTRAINT "issues_reported_by_fk" FOREIGN KEY ("business_id","reported_by") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_links" ADD CONSTRAINT "customer_links_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_links" ADD CONSTRAINT "customer_links_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_counts" ADD CONSTRAINT "change_counts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_colleague_id_users_id_fk" FOREIGN KEY ("colleague_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -440,6 +447,7 @@ CREATE INDEX "entitlements_customer_id_index" ON "entitlements" USING btree ("cu
 CREATE INDEX "session_staff_user_id_index" ON "session_staff" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_business_id_starts_at_index" ON "sessions" USING btree ("business_id","starts_at");--> statement-breakpoint
 CREATE INDEX "sessions_series_id_index" ON "sessions" USING btree ("series_id");--> statement-breakpoint
+CREATE INDEX "sessions_with_waiting" ON "sessions" USING btree ("business_id","ends_at") WHERE "sessions"."waiting" > 0;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "unavailability_business_id_ends_at_index" ON "unavailability" USING btree ("business_id","ends_at");--> statement-breakpoint
 CREATE INDEX "waiting_list_customer_id_index" ON "waiting_list" USING btree ("customer_id");

@@ -5,7 +5,10 @@ import { userId } from '../auth/auth.tables'
 import { businessId } from '../businesses/businesses.tables'
 import { instant } from '../database/columns'
 
-/** Every entry a phone sent, refused ones too, so its ids may name nothing that exists. */
+/**
+ * Every entry a phone sent, refused ones too, so its ids may name nothing that exists. It holds no
+ * customer's name, so deleting a customer leaves it as it is.
+ */
 export const checkInEvents = pgTable(
   'check_in_events',
   {
@@ -23,6 +26,8 @@ export const checkInEvents = pgTable(
     message: text(),
     /** When a refusal was resolved, dismissed or undone. */
     closedAt: instant(),
+    /** The event that checked the person in when this refusal was resolved. */
+    resolvedAs: uuid(),
   },
   (t) => [
     primaryKey({ columns: [t.businessId, t.id] }),
@@ -32,3 +37,6 @@ export const checkInEvents = pgTable(
       .where(sql`${t.outcome} = 'refused' and ${t.closedAt} is null`),
   ],
 )
+
+export const isOpenRefusal = sql`check_in_events.outcome = 'refused'
+  and check_in_events.closed_at is null and check_in_events.kind = 'checkIn'`

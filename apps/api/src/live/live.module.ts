@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common'
+import { Announcer } from './announcer'
+import { LiveController } from './live.controller'
+import { LiveService } from './live.service'
 
-@Module({})
+@Module({ controllers: [LiveController], providers: [Announcer, LiveService] })
 export class LiveModule {}

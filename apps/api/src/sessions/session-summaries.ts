@@ -11,7 +11,7 @@ import { locations } from '../locations/locations.tables'
 import { blockedBy } from './blocked-by'
 import { sessions } from './sessions.tables'
 
-const summaryFields = {
+export const summaryFields = {
   id: sessions.id,
   businessId: sessions.businessId,
   version: sessions.version,

@@ -31,6 +31,9 @@ export const sessions = pgTable(
     pointsAt(t.businessId, t.locationId, locations),
     index().on(t.businessId, t.startsAt),
     index().on(t.seriesId),
+    index('sessions_with_waiting')
+      .on(t.businessId, t.endsAt)
+      .where(sql`${t.waiting} > 0`),
     check('sessions_not_overbooked', sql`${t.booked} <= ${t.capacity}`),
   ],
 )

@@ -1,0 +1,33 @@
+import { limits, MINUTE } from '@business-day/shared'
+import { sql, type SQL } from 'drizzle-orm'
+import { daySpan, localDate } from '../core/zones'
+import type { Actor } from '../http/handle'
+
+// Conditions on `sessions` for prepared statements, each with the function that fills it in.
+
+const { placeholder } = sql
+
+export const assignedTo = (userId: SQL) =>
+  sql<boolean>`exists (select from session_staff s where s.session_id = sessions.id and s.user_id = ${userId})`
+
+export const inBusiness = sql`sessions.business_id = ${placeholder('businessId')}`
+
+export const withinScope = sql<boolean>`(${placeholder('onlyFor')}::uuid is null or ${assignedTo(sql`${placeholder('onlyFor')}`)})`
+
+export const scopeValues = ({ businessId, scope, userId }: Actor) => ({
+  businessId,
+  onlyFor: scope === 'own' ? userId : null,
+})
+
+/** No session is longer than the limit, which bounds the index scan from below. */
+export const overlappingSpan = sql`sessions.starts_at >= ${placeholder('earliestStart')}
+  and sessions.starts_at < ${placeholder('to')} and sessions.ends_at > ${placeholder('from')}`
+
+export const spanValues = ({ from, to }: { from: Date; to: Date }) => ({
+  from: from.toISOString(),
+  to: to.toISOString(),
+  earliestStart: new Date(+from - limits.durationMin * MINUTE).toISOString(),
+})
+
+export const todayAndTomorrow = (now: number, zone: string) =>
+  daySpan(localDate(now, zone), zone, 2)
