@@ -28,7 +28,7 @@ withMail(
       viewport: { width: 320, height: 568 },
     })
     await customer.goto(url)
-    await byRole(customer, 'link', /Vinyasa Flow.*10 places left/).click()
+    await byRole(customer, 'link', /Vinyasa Flow.*10 left/).click()
     await field(customer, 'Your e-mail').fill('ana@example.com')
     await button(customer, 'Send code').click()
     await field(customer, 'Code').fill(await smtp.codeFor('ana@example.com'))

@@ -8,7 +8,7 @@ import { Log } from '../core/log'
 import { digest, newCode } from '../core/secrets'
 import { Database } from '../database/database'
 import { RateLimits } from '../http/rate-limits'
-import { Mailer } from '../mail/mailer'
+import { Mailer, type Mail } from '../mail/mailer'
 import { oneTimeCodes } from './auth.tables'
 
 const LIFE_MIN = 10
@@ -40,7 +40,11 @@ export class OneTimeCodes {
   }
 
   /** `sender` is the name the mail speaks for. A new code replaces the last. */
-  async send(proof: Proof, sender: string, tags?: string[]): Promise<void> {
+  async send(
+    proof: Proof,
+    sender: string,
+    extras?: Pick<Mail, 'senderName' | 'tags'>,
+  ): Promise<void> {
     const subject = subjectOf(proof)
     await this.limits.spend({ [`code from ${proof.ip}`]: 200, [`code to ${subject}`]: 10 })
     const code = newCode('0123456789', 6)
@@ -56,7 +60,7 @@ export class OneTimeCodes {
       await this.mailer.send({
         to: proof.email,
         code,
-        tags,
+        ...extras,
         subject: `${code} is your code for ${sender}`,
         text: `Your code for ${sender} is ${code}. It works once, for ${LIFE_MIN} minutes.\n\nIf you didn’t ask for it, you can ignore this message.`,
       })

@@ -50,7 +50,7 @@ test('the timetable goes by the business’s day, and offers only what can be bo
   const later = await addSession({ start: '2027-01-13T09:00' })
 
   const { html } = await phone.open(timetable)
-  expect(html).toMatch(/Thu 7 Jan.*23:00.*£14.00 · 10 places left.*Fri 8 Jan.*Full.*Not available/s)
+  expect(html).toMatch(/Thu 7 Jan.*23:00.*£14.00 · 10 left.*Fri 8 Jan.*Full.*Not available/s)
   expect(html.match(/[0-9a-f-]{36}/g)).toEqual([studio.session.id])
   expect(html).not.toMatch(/Sun 10 Jan|Rats|Díaz/)
   expect((await phone.open(`${timetable}?from=2027-01-13`)).html).toContain(later.id)

@@ -36,7 +36,7 @@ export class Visitors {
 
   sendCode(brand: Brand, email: string, ip: string | undefined): Promise<void> {
     const tags = [brand.businessId, addressTag(brand.businessId, email)]
-    return this.codes.send(proofOf(brand, email, ip), brand.name, tags)
+    return this.codes.send(proofOf(brand, email, ip), brand.name, { senderName: brand.name, tags })
   }
 
   /** Gives the pass. */
@@ -52,7 +52,10 @@ export class Visitors {
   async addressOf(brand: Brand, pass: string): Promise<string | undefined> {
     const valid = await this.db.orm.$count(
       provenAddresses,
-      and(eq(provenAddresses.hash, hashOf(brand, pass)), gt(provenAddresses.expiresAt, this.clock.date())),
+      and(
+        eq(provenAddresses.hash, hashOf(brand, pass)),
+        gt(provenAddresses.expiresAt, this.clock.date()),
+      ),
     )
     return valid ? pass.slice(pass.indexOf(':') + 1) : undefined
   }

@@ -1,5 +1,12 @@
 import {
-  addDays, clockOf, dateOf, fields, formatDay, formatMoney, plural, whyUnbookable, type SessionSummary,
+  addDays,
+  clockOf,
+  dateOf,
+  fields,
+  formatDay,
+  formatMoney,
+  whyUnbookable,
+  type SessionSummary,
 } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
 import { and, eq, gt, gte, lt } from 'drizzle-orm'
@@ -34,7 +41,11 @@ export class Timetable {
   async open(slug: string, response: PageResponse): Promise<Brand> {
     const brand = await this.brands.takingBookingsAt(slug)
     if (!brand)
-      throw new ApiError(404, 'linkOff', 'There is no online booking at this address just now. Please contact the business to book.')
+      throw new ApiError(
+        404,
+        'linkOff',
+        'There is no online booking at this address just now. Please contact the business to book.',
+      )
     const back = { label: 'Back to the timetable', href: timetablePath(brand) }
     Object.assign(response.locals, { brand, back })
     return brand
@@ -53,12 +64,17 @@ export class Timetable {
         eq(sessions.status, 'scheduled'),
       ),
     )
-    const jump = (label: string, days: number) => ({ label, href: `${timetablePath(brand)}?from=${addDays(first, days)}` })
+    const jump = (label: string, days: number) => ({
+      label,
+      href: `${timetablePath(brand)}?from=${addDays(first, days)}`,
+    })
     return timetableView(brand, 'Timetable', {
       span: `${formatDay(first)} to ${formatDay(addDays(first, WEEK - 1))}. Times are local to us (${brand.timeZone.replaceAll('_', ' ')}).`,
       days: [...new Set(listed.map(({ start }) => dateOf(start)))].map((date) => ({
         title: date === today ? `Today, ${formatDay(date)}` : formatDay(date),
-        rows: listed.filter(({ start }) => dateOf(start) === date).map((session) => this.row(brand, session)),
+        rows: listed
+          .filter(({ start }) => dateOf(start) === date)
+          .map((session) => this.row(brand, session)),
       })),
       weeks: [...(first > today ? [jump('Week before', -WEEK)] : []), jump('Next week', WEEK)],
     })
@@ -92,11 +108,11 @@ export class Timetable {
     }
   }
 
-  /** `£14.00 · 3 places left` */
+  /** `£14.00 · 3 left` */
   private terms({ currency }: Brand, session: SessionSummary): string {
     const refusal = whyUnbookable(session, this.clock.now())
     const price = session.priceMinor ? formatMoney(session.priceMinor, currency) : 'Free'
-    if (!refusal) return `${price} · ${plural(session.placesLeft, 'place')} left`
+    if (!refusal) return `${price} · ${session.placesLeft} left`
     return `${price} · ${refusal.code === 'full' ? 'Full' : 'Not available'}`
   }
 }

@@ -37,7 +37,7 @@ a { color: var(--accent); }
 .good { color: var(--good); background: var(--good-fill); }
 .warning { color: var(--warning); background: var(--warning-fill); }
 .bad { color: var(--bad); background: var(--bad-fill); }
-.code { justify-self: center; width: 240px; max-width: 100%; height: auto; border-radius: 12px; image-rendering: pixelated; }
+.code { justify-self: center; width: 240px; max-width: 100%; height: auto; border-radius: 12px; }
 .picture { width: 100%; aspect-ratio: 16 / 9; object-fit: cover; border-radius: 12px; }
 .centred { text-align: center; }
 label { display: grid; gap: 4px; font-weight: 600; }

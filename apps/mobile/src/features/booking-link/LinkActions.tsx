@@ -22,7 +22,8 @@ export function LinkActions({ url }: { url: string }) {
           grow
           kind="outline"
           icon={result === 'copied' ? 'checkmark' : 'copy-outline'}
-          label={result === 'copied' ? 'Copied' : 'Copy link'}
+          label={result === 'copied' ? 'Copied' : 'Copy'}
+          aria-label={result === 'copied' ? 'Copied' : 'Copy link'}
           onPress={copy}
         />
         {canShareLinks && (

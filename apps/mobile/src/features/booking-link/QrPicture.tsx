@@ -2,7 +2,7 @@ import { Image, StyleSheet } from 'react-native'
 import { radius } from '@/theme'
 
 export function QrPicture({ dataUrl, label }: { dataUrl: string; label: string }) {
-  return <Image accessible role="img" alt={label} source={{ uri: dataUrl }} style={styles.code} />
+  return <Image accessible aria-label={label} source={{ uri: dataUrl }} style={styles.code} />
 }
 
 const styles = StyleSheet.create({
