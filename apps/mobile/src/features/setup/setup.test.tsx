@@ -94,9 +94,10 @@ describe('issues', () => {
   })
 
   test('an instructor can read a colleague’s issue but not change it', async () => {
+    standIn.colleague('marcus').post('/issues', { title: 'Door sticks' })
     await launchAs('priya', '/issues')
-    await press(/Shower 2 is leaking/)
-    expect(screen.getByRole('heading', { name: 'Shower 2 is leaking' })).toBeOnTheScreen()
+    await press(/Door sticks/)
+    expect(screen.getByRole('heading', { name: 'Door sticks' })).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Mark done' })).toBeNull()
   })
 })
