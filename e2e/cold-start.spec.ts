@@ -1,5 +1,6 @@
-import { appendFileSync, cpSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { appendFileSync, cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { gzipSync } from 'node:zlib'
 import { builtCli, startServer } from '../apps/api/test/server-process'
 import { browserFilming, qrPicture } from './support/camera'
 import { button, expect, heading, middayZone, openAs, test, text } from './support/fixtures'
@@ -60,7 +61,7 @@ test('the web app offers a new version once the server has one', async ({ page }
       worker,
       readFileSync(worker, 'utf8').replace(/(url:"index.html",revision:")/, '$1next'),
     )
-    rmSync(`${worker}.gz`)
+    writeFileSync(`${worker}.gz`, gzipSync(readFileSync(worker)))
     await page.evaluate(() => window.dispatchEvent(new Event('focus')))
     await button(page, 'Reload').click()
     await expect(page.locator('#next-release')).toBeAttached()

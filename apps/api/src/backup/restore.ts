@@ -11,10 +11,12 @@ import { batch, header } from './format'
 import { migrationsIn, tablesOf } from './tables'
 
 async function* read(path: string) {
+  const input = pipeline(createReadStream(path), createGunzip(), () => {})
+  // The loop hears a fault too. This listener is for one that comes after the loop has left.
+  const lines = createInterface({ input }).on('error', () => {})
   try {
-    const input = pipeline(createReadStream(path), createGunzip(), () => {})
     let schema: typeof header | typeof batch = header
-    for await (const line of createInterface({ input })) {
+    for await (const line of lines) {
       yield schema.parse(JSON.parse(line))
       schema = batch
     }
@@ -25,6 +27,8 @@ async function* read(path: string) {
         ? `${path} doesn’t exist.`
         : `${path} isn’t a whole Business Day backup. Nothing was restored.`,
     )
+  } finally {
+    input.destroy()
   }
 }
 

@@ -1,0 +1,85 @@
+import { spawnSync } from 'node:child_process'
+import { readFileSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { gunzipSync } from 'node:zlib'
+import sharp from 'sharp'
+import { beforeAll, expect, onTestFinished, test } from 'vitest'
+import { caller, openStudio } from '../../test/callers'
+import { newPostgresDatabase, onPostgres } from '../../test/databases'
+import { builtCli, newDataDir, startServer } from '../../test/server-process'
+
+const folder = newDataDir()
+const backup = join(folder, 'studio.backup')
+const source = { DATA_DIR: newDataDir() }
+const awkward = 'Zoë \u2028 "quotes" \\ \t 🧘'
+
+const run = (env, ...args) =>
+  spawnSync(process.execPath, [builtCli, ...args], { env, encoding: 'utf8' })
+const newTarget = async () => ({
+  DATA_DIR: newDataDir(),
+  ...(onPostgres && { DATABASE_URL: await newPostgresDatabase() }),
+})
+const rowsIn = (file) =>
+  gunzipSync(readFileSync(file))
+    .toString()
+    .split('\n')
+    .slice(1, -1)
+    .flatMap((line) => JSON.parse(line).rows.map((row) => JSON.stringify(row)))
+    .sort()
+
+let studio
+let session
+
+beforeAll(async () => {
+  const server = await startServer(source)
+  studio = await openStudio(server)
+  session = await studio.addSession()
+  const customer = await studio.addCustomer(awkward)
+  await studio.sell(customer)
+  await studio.book(session, customer)
+  const issue = new FormData()
+  issue.append('title', 'Leak')
+  issue.append(
+    'photos',
+    new Blob([
+      await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+        .jpeg()
+        .toBuffer(),
+    ]),
+    'leak.jpg',
+  )
+  await studio.owner.post('/issues', issue)
+  await server.stop()
+  expect(run(source, 'backup', backup).stdout).toContain('Saved')
+})
+
+test(`a backup of the embedded database restores whole into ${onPostgres ? 'PostgreSQL' : 'a new folder'}, and a cut one not at all`, async () => {
+  const target = await newTarget()
+  const cut = join(folder, 'cut.backup')
+  writeFileSync(cut, readFileSync(backup).subarray(0, -20))
+  expect(run(target, 'restore', cut)).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/isn’t a whole/),
+  })
+
+  expect(run(target, 'restore', backup)).toMatchObject({ status: 0 })
+  const again = join(folder, 'again.backup')
+  run(target, 'backup', again)
+  expect(rowsIn(again)).toEqual(rowsIn(backup))
+
+  const server = await startServer(target)
+  onTestFinished(() => server.stop())
+  const { roster } = await caller(server.url, studio.owner).get(`/sessions/${session.id}`)
+  expect(roster).toMatchObject([{ name: awkward, creditsLeft: 4 }])
+})
+
+test.skipIf(onPostgres)(
+  'neither command overwrites anything, and a wrong DATA_DIR gives no empty backup',
+  () => {
+    expect(run(source, 'restore', backup).stderr).toMatch(/in use already/)
+    expect(run(source, 'backup', backup).stderr).toMatch(/exists already/)
+    expect(run({ DATA_DIR: newDataDir() }, 'backup', join(folder, 'empty')).stderr).toMatch(
+      /no database in/,
+    )
+  },
+)
