@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ListRow'
 import { Pill } from '@/components/Pill'
 import { Screen } from '@/components/Screen'
 import { showFailure } from '@/components/Snackbar'
-import { confirmSignOut } from '@/features/sync/confirmSignOut'
+import { confirmSignOut, SyncBanner } from '@/features/sync'
 import { ThemeProvider } from '@/theme'
 import { useEnterBusiness } from './useEnterBusiness'
 
@@ -24,6 +24,7 @@ export function BusinessPickerScreen() {
       back={businessId !== undefined}
       onRefresh={() => refreshMe().catch(showFailure)}
     >
+      <SyncBanner />
       <ListCard>
         {memberships.map(({ business, role }) => (
           <ListRow

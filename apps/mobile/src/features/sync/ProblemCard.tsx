@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { StyleSheet } from 'react-native'
 import { useAccount } from '@/api/account'
 import { useWrite } from '@/api/hooks'
+import type { RequestError } from '@/api/RequestError'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Notice } from '@/components/Notice'
@@ -17,6 +18,11 @@ const actionLabels = {
   bookAgain: 'Book again, check in',
   moveBack: 'Move back, check in',
   checkIn: 'Check in',
+}
+
+/** A refusal that the server no longer knows of has nothing left to close there. */
+function unlessUnknown(error: RequestError): void {
+  if (error.status !== 404) throw error
 }
 
 interface Props {
@@ -45,7 +51,7 @@ export function ProblemCard({ problem, forget, tryAgain }: Props) {
   })
   const dismiss = useMutation({
     async mutationFn() {
-      if (decidesForAll) await dismissCall.mutateAsync({ params: { id } })
+      if (decidesForAll) await dismissCall.mutateAsync({ params: { id } }).catch(unlessUnknown)
       await forget(businessId, id)
     },
   })

@@ -1,6 +1,6 @@
 import type { Client } from '@business-day/shared'
 import { createStore } from 'zustand/vanilla'
-import { RequestError } from '@/api/RequestError'
+import { RequestError } from '../../api/RequestError'
 import { createDoor } from './door'
 import type { Entry } from './entry'
 import { createLive } from './live'

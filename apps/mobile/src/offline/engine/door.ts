@@ -6,7 +6,7 @@ import {
   routes,
   type Client,
 } from '@business-day/shared'
-import type { RequestError } from '@/api/RequestError'
+import type { RequestError } from '../../api/RequestError'
 import * as results from './doorResult'
 import type { DoorResult, Found } from './doorResult'
 import { stands, undoneIds, type Entry } from './entry'

@@ -7,7 +7,7 @@ import {
   type SessionSummary,
   type Today,
 } from '@business-day/shared'
-import type { RequestError } from '@/api/RequestError'
+import type { RequestError } from '../../api/RequestError'
 import type { Queue } from './queue'
 import type { SavedReads } from './savedReads'
 import { dropFinished } from './settle'

@@ -1,5 +1,5 @@
 import { limits, routes, type CheckInResult, type Client } from '@business-day/shared'
-import type { RequestError } from '@/api/RequestError'
+import type { RequestError } from '../../api/RequestError'
 import { backOffMs } from './backOff'
 import { isWaiting, type Entry } from './entry'
 import type { Queue } from './queue'
