@@ -15,20 +15,19 @@ const SPREADSHEET_ROWS = 2 ** 20
 export const badFile = (message: string) =>
   new ApiError(400, 'invalid', message, { fields: { file: message } })
 
-const notUtf8 = () =>
-  badFile(
-    'This file isn’t UTF-8 CSV. In Excel choose Save As, then “CSV UTF-8”. In Numbers or Google Sheets, export it as CSV.',
-  )
+const HOW_TO_SAVE =
+  'In Excel choose Save As, then “CSV UTF-8”. In Numbers or Google Sheets, export it as CSV.'
 
 export function decode(bytes: Uint8Array): string {
-  let text
+  if (bytes.includes(0))
+    throw badFile(
+      `This file holds NUL characters, as a workbook or UTF-16 text does, so it isn’t UTF-8 CSV. ${HOW_TO_SAVE}`,
+    )
   try {
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes)
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
   } catch {
-    throw notUtf8()
+    throw badFile(`This file isn’t UTF-8 CSV. ${HOW_TO_SAVE}`)
   }
-  if (text.includes('\0')) throw notUtf8()
-  return text
 }
 
 // A spreadsheet runs a cell that starts like this, unless an apostrophe comes first.

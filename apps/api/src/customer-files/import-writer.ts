@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import type { ImportedHolding, ImportedPerson } from '@business-day/shared'
-import { and, eq, inArray } from 'drizzle-orm'
+import { and, eq, inArray, sql } from 'drizzle-orm'
 import { found } from '../core/errors'
 import { daySpan } from '../core/zones'
 import { nameKey, searchTextOf } from '../customers/contact'
-import { customers } from '../customers/customers.tables'
 import type { Database } from '../database/database'
 import type { Tenant } from '../http/handle'
 import { entitlements, products } from '../products/products.tables'
@@ -16,6 +15,7 @@ const productKey = (name: string, countsCredits: boolean) => `${countsCredits} $
 
 /** Saves one import's people, a batch at a time. It sends no mail. */
 export class ImportWriter {
+  private readonly dayEnds = new Map<string, Date>()
   private productIds?: Map<string, string>
 
   constructor(
@@ -28,24 +28,19 @@ export class ImportWriter {
     const { businessId } = this.tenant
     const people = batch.map((person) => ({ ...person, id: person.knownId ?? randomUUID() }))
     const fresh = people.filter(({ knownId }) => !knownId)
-    if (fresh.length > 0)
-      await this.db.orm
-        .insert(customers)
-        .values(
-          fresh.map((person) => ({
-            ...person,
-            businessId,
-            searchText: searchTextOf(person),
-            createdAt: this.at,
-          })),
-        )
+    const rows = fresh.map((person) => ({ ...person, search_text: searchTextOf(person) }))
+    // One JSON parameter costs a fraction of what a parameter for each cell does.
+    await this.db.orm.execute(sql`
+      insert into customers (business_id, created_at, id, name, email, phone, notes, search_text)
+      select ${businessId}, ${this.at.toISOString()}, id, name, email, phone, notes, search_text
+      from json_populate_recordset(null::customers, ${JSON.stringify(rows)}::text::json)`)
     const granted = await this.grant(people.filter(({ holdings }) => holdings.length > 0))
     return { added: fresh.length, known: people.length - fresh.length, granted }
   }
 
   /** Whoever has ever held a product gets no more of it, so a second run can't refill a pack. */
   private async grant(people: (Matched & { id: string })[]): Promise<number> {
-    const { businessId, timeZone } = this.tenant
+    const { businessId } = this.tenant
     const had = await this.db.orm
       .select({ customerId: entitlements.customerId, name: products.name, kind: products.kind })
       .from(entitlements)
@@ -74,11 +69,18 @@ export class ImportWriter {
           creditsGranted: credits,
           creditsLeft: credits,
           startsAt: this.at,
-          endsAt: lastDay ? daySpan(lastDay, timeZone).to : null,
+          endsAt: lastDay ? this.endOf(lastDay) : null,
         })
       }
     if (rows.length > 0) await this.db.orm.insert(entitlements).values(rows)
     return rows.length
+  }
+
+  /** Remembered, because working out a zone's midnight costs more than saving the row. */
+  private endOf(day: string): Date {
+    const end = this.dayEnds.get(day) ?? daySpan(day, this.tenant.timeZone).to
+    this.dayEnds.set(day, end)
+    return end
   }
 
   /** The business's product of that name, or else a new one, archived because it has no price. */

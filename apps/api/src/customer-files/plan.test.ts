@@ -73,6 +73,13 @@ describe('a file as people save it', () => {
   })
 })
 
+test.each(['10', '10.00', '"10,0"', '1.0E+01', '１０', '10 classes'])(
+  '%s is ten credits',
+  async (credits) => {
+    expect(await holdingOf(withPack(`Ten,${credits},`))).toMatchObject({ credits: 10 })
+  },
+)
+
 describe('expiry dates', () => {
   test.each([
     ...['2027-03-31', '2027/3/31', '20270331', '31/03/2027', '3/31/27', '31.03.2027', '46477'],

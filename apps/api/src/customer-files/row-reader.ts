@@ -112,9 +112,13 @@ function lastDayOf(typed: string | undefined, order: DateOrder | undefined): str
   return date
 }
 
+/** `4`, `4.00`, `4,0`, `4E+00` or `4 classes`. Three decimals could be a thousand, so they don't read. */
 export function readCredits(typed = ''): number | undefined {
-  const count = /^(\d{1,4})(?:[.,]0{1,2})?(?: (?:credits?|class(?:es)?|left))?$/i.exec(typed)?.[1]
-  return count && Number(count) <= MOST_CREDITS ? Number(count) : undefined
+  const number = /^(\d+(?:[.,]\d\d?)?(?:e\+?\d+)?)(?: (?:credits?|class(?:es)?|left))?$/i.exec(
+    typed.normalize('NFKC'),
+  )?.[1]
+  const count = Number(number?.replace(',', '.'))
+  return Number.isInteger(count) && count <= MOST_CREDITS ? count : undefined
 }
 
 function holdingOf(

@@ -49,8 +49,7 @@ async function topRows(text: string, delimiter: string): Promise<Row[]> {
   try {
     for await (const row of readRows(text, delimiter)) if (top.push(row) === TOP_ROWS) break
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error
-    if (error.status === 413) throw error
+    if (!(error instanceof ApiError) || error.status === 413) throw error
   }
   return top
 }

@@ -1,15 +1,14 @@
 import type { CustomerSummary } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
-import { and, eq, isNull, like, ne, or, sql, type SQL } from 'drizzle-orm'
-import { unionAll } from 'drizzle-orm/pg-core'
+import { and, between, eq, isNull, ne, or, sql } from 'drizzle-orm'
 import { owned } from '../database/columns'
 import { Database } from '../database/database'
 import { pageOf } from '../database/paging'
 import type { Tenant } from '../http/handle'
 import { nameKey, queryWords, readPhone } from './contact'
 import { customers } from './customers.tables'
+import { prepareSearch, SEARCH_PAGE } from './search-statement'
 
-const PAGE = 25
 const MOST_DUPLICATES = 5
 
 const { id, name, email, phone, searchText } = customers
@@ -21,42 +20,8 @@ const literally = (text: string) => text.replace(/[\\%_]/g, '\\$&')
 const INDEXED_LENGTH = 3
 const MOST_INDEXED_WORDS = 3
 
-const given = sql.placeholder
 const NO_ID = '00000000-0000-0000-0000-000000000000'
 const PAST_ANY_LETTER = '\u{10ffff}'
-
-/**
- * Names that start with the first word come first, straight off the index by name. Only when they
- * don't fill the page does the second half run, which finds the words anywhere.
- */
-function prepareSearch({ orm }: Database, indexedWords: number) {
-  const half = (...conditions: SQL[]) =>
-    orm
-      .select(summary)
-      .from(customers)
-      .where(
-        and(
-          eq(customers.businessId, given('businessId')),
-          isNull(customers.deletedAt),
-          ...conditions,
-          sql`search_text like all(${given('patterns')}::text[])`,
-        ),
-      )
-      .orderBy(searchText, id)
-      .limit(sql.raw(String(PAGE + 1)) as never)
-  const starting = half(
-    sql`(search_text, id) > (${given('startsAfter')}, ${given('afterId')})`,
-    sql`search_text < ${given('startsBefore')}`,
-  )
-  const holding = half(
-    sql`${given('first')} <> '' and not starts_with(search_text, ${given('first')})`,
-    sql`(search_text, id) > (${given('holdsAfter')}, ${given('afterId')})`,
-    ...Array.from({ length: indexedWords }, (_, n) => like(searchText, given(`word${n}`))),
-  )
-  return unionAll(starting, holding)
-    .limit(sql.raw(String(PAGE + 1)) as never)
-    .prepare(`search_customers_${indexedWords}`)
-}
 
 @Injectable()
 export class CustomerSearch {
@@ -73,19 +38,19 @@ export class CustomerSearch {
       .slice(0, MOST_INDEXED_WORDS)
     const last = cursor && (await this.searchTextOf(businessId, cursor))
     const startsBefore = first + PAST_ANY_LETTER
-    const inFirstHalf = !last || last.startsWith(first)
+    const amongStarters = !last || last.startsWith(first)
     const statement = (this.statements[indexed.length] ??= prepareSearch(this.db, indexed.length))
     const rows = await statement.execute({
       businessId,
       first,
-      startsAfter: inFirstHalf ? last || first : startsBefore,
+      startsAfter: amongStarters ? last || first : startsBefore,
       startsBefore,
-      holdsAfter: inFirstHalf ? '' : last,
+      elsewhereAfter: amongStarters ? '' : last,
       afterId: last ? cursor : NO_ID,
       patterns: words.map(anywhere),
       ...Object.fromEntries(indexed.map((word, n) => [`word${n}`, anywhere(word)])),
     })
-    return pageOf(rows, PAGE, (row) => row.id)
+    return pageOf(rows, SEARCH_PAGE, (row) => row.id)
   }
 
   /** Families share contacts and strangers share names, so these are only ever a warning. */
@@ -95,9 +60,10 @@ export class CustomerSearch {
   ): Promise<CustomerSummary[]> {
     const key = nameKey(typed.name ?? '')
     const number = typed.phone && readPhone(typed.phone, country)
+    // The search text is the name's key, then the contacts.
     const nameAlone = sql`rtrim(left(search_text, length(search_text) - coalesce(length(email) + 1, 0) - coalesce(length(phone) + 1, 0)))`
     const alike = or(
-      key ? and(like(searchText, `${literally(key)}%`), eq(nameAlone, key)) : undefined,
+      key ? and(between(searchText, key, key + PAST_ANY_LETTER), eq(nameAlone, key)) : undefined,
       typed.email ? eq(email, typed.email.toLowerCase()) : undefined,
       number ? eq(phone, number) : undefined,
     )

@@ -7,6 +7,12 @@ const search = (caller, q, cursor) =>
   caller.get(`/customers?${new URLSearchParams({ q, ...(cursor && { cursor }) })}`)
 const namesOf = ({ items }) => items.map(({ name }) => name)
 
+async function everyPage(caller, q, cursor) {
+  const { items, next } = await search(caller, q, cursor)
+  expect(items.length).toBeLessThanOrEqual(25)
+  return next ? [...items, ...(await everyPage(caller, q, next))] : items
+}
+
 describe('among a few customers', () => {
   let studio
   beforeAll(async () => {
@@ -80,14 +86,29 @@ test('pages give every match once, with names that start with the search first',
   const { owner, addCustomer } = await api.openStudio()
   const [starting, others] = [Array(30).fill('Lee Twin'), Array(30).fill('Amy Lee')]
   for (const name of [...others, ...starting, 'Bo Chen']) await addCustomer(name)
-  async function everyPage(q, cursor) {
-    const { items, next } = await search(owner, q, cursor)
-    expect(items.length).toBeLessThanOrEqual(25)
-    return next ? [...items, ...(await everyPage(q, next))] : items
-  }
 
-  const items = await everyPage('lee')
+  const items = await everyPage(owner, 'lee')
   expect(namesOf({ items })).toEqual([...starting, ...others])
   expect(new Set(items.map(({ id }) => id)).size).toBe(60)
-  expect(namesOf({ items: await everyPage('') })).toEqual([...others, 'Bo Chen', ...starting])
+  expect(namesOf({ items: await everyPage(owner, '') })).toEqual([
+    ...others,
+    'Bo Chen',
+    ...starting,
+  ])
+})
+
+test('among thousands, common and rare words alike give every match once and in order', async () => {
+  const { owner, business } = await api.openStudio()
+  const names = Array.from({ length: 3000 }, (_, n) =>
+    [`p${1000 + n}`, n % 20 === 0 && 'common', n % 70 === 0 && 'rare'].filter(Boolean).join(' '),
+  )
+  await api.sql(
+    `insert into customers (business_id, name, search_text, created_at)
+     select $1, name, name, now() from unnest($2::text[]) name`,
+    [business.id, names],
+  )
+  for (const q of ['common', 'rare', 'ra', 'rare common', 'p39'])
+    expect(namesOf({ items: await everyPage(owner, q) })).toEqual(
+      names.filter((name) => q.split(' ').every((word) => name.includes(word))),
+    )
 })
