@@ -1,15 +1,15 @@
-import { sql, type SQLWrapper } from 'drizzle-orm'
-import { assignedTo } from '../schedule/assigned-to'
+import { sql, type SQL } from 'drizzle-orm'
+import { assignedTo } from '../sessions/session-filters'
 
 /** For a row of `sessions`: whether a person has time off while it runs. */
-export const isOff = (userId: string | SQLWrapper) => sql<boolean>`exists (
+export const isOff = (userId: SQL | string) => sql<boolean>`exists (
   select from unavailability u
   where u.business_id = sessions.business_id and u.user_id = ${userId}
     and u.ends_at > sessions.starts_at and u.starts_at < sessions.ends_at
 )`
 
 /** For a row of `sessions`: selects what `whyIneligible` decides on. */
-export const conflictsOf = (userId: string | SQLWrapper) => ({
+export const conflictsOf = (userId: SQL | string) => ({
   ownSession: assignedTo(userId),
   timeOff: isOff(userId),
   // In any business: one person can't be in two places.

@@ -7,7 +7,7 @@ import { Database } from '../database/database'
 import type { Actor } from '../http/handle'
 import { SessionLocks } from '../sessions/session-locks'
 import { sessions, sessionStaff } from '../sessions/sessions.tables'
-import { assignedTo } from './assigned-to'
+import { assignedTo } from '../sessions/session-filters'
 import type { Plan } from './plan-review'
 import { lockTimetable } from './timetable-lock'
 

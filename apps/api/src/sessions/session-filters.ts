@@ -7,7 +7,7 @@ import type { Actor } from '../http/handle'
 
 const { placeholder } = sql
 
-export const assignedTo = (userId: SQL) =>
+export const assignedTo = (userId: SQL | string) =>
   sql<boolean>`exists (select from session_staff s where s.session_id = sessions.id and s.user_id = ${userId})`
 
 export const inBusiness = sql`sessions.business_id = ${placeholder('businessId')}`
