@@ -9,6 +9,7 @@ import { newPostgresDatabase } from '../../test/databases'
 import { newDataDir, startServer } from '../../test/server-process'
 import { startSmtp } from '../../test/smtp'
 import { markup, openOnlineStudio, visitor } from '../../test/visitor'
+import { Housekeeping } from '../core/housekeeping'
 import { Settings } from '../core/settings'
 import { MailQueue } from './mail-queue'
 import { openMailer } from './mailer'
@@ -117,6 +118,19 @@ test('news that went stale while mail was down is not sent', async () => {
   api.mail.down = false
   await queue().retryNow()
   expect(await subjectsTo(ana)).toEqual(['Cancelled: Vinyasa Flow, Wed 6 Jan, 19:00'])
+})
+
+test('mail that has failed for a week is given up', async () => {
+  const { ana, session, book } = await setUp()
+  api.mail.down = true
+  await book(session, ana)
+  await api.mailSettled()
+  await api.sql(
+    `update pgboss.job set keep_until = keep_until - interval '7 days 1 second' where data->>'customerId' = $1`,
+    [ana.id],
+  )
+  await api.app.get(Housekeeping).run()
+  expect(await jobsFor(ana)).toEqual([])
 })
 
 test('a job that a killed process had taken is sent once its time is up', async () => {
