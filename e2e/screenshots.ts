@@ -59,7 +59,8 @@ try {
   await olivia.post(`/bookings/${second.bookingId}/move`, { sessionId: sessions.at(-2).id })
   await page.context().setOffline(false)
   await button(page, '2 couldn’t sync').click()
-  await button(page, 'Undo').waitFor({ state: 'hidden' })
+  await heading(page, 'Couldn’t sync').waitFor()
+  await page.getByText(`${second.name} is in`).waitFor({ state: 'detached' })
   await shoot(page, 'couldnt-sync', button(page, 'Move back, check in'))
 } finally {
   await browser.close()

@@ -1,4 +1,4 @@
-import { legibleOn, mix } from '@business-day/shared'
+import { brightest, legibleOn, mix } from '@business-day/shared'
 
 const white = '#FFFFFF'
 
@@ -59,8 +59,9 @@ export function paletteFor(brandColor: string, isDark: boolean) {
   // Dark enough for gold text on the gradient's light end, and for white on a glass tile there.
   const brandEnd = legibleOn(white, mix(brandColor, white, 0.1), 6.6)
   const brand = legibleOn(white, brandColor, 8.5)
-  const brandFill = mix(base.card, brandColor, isDark ? 0.3 : 0.11)
-  const accent = legibleOn(brandFill, brandColor, 6)
+  const lively = mix(brandColor, brightest(brandColor), isDark ? 0.7 : 0.3)
+  const brandFill = isDark ? mix(base.card, brandColor, 0.3) : mix(base.card, lively, 0.11)
+  const accent = isDark ? legibleOn(brandFill, lively, 7) : legibleOn(brandFill, brandColor, 6)
   return {
     ...base,
     ...fixed,
@@ -70,7 +71,7 @@ export function paletteFor(brandColor: string, isDark: boolean) {
     /** The brand as text or an icon on the page, a card or `brandFill`. */
     accent,
     brandFill,
-    brandLine: mix(base.card, accent, 0.35),
+    brandLine: mix(base.card, isDark ? accent : legibleOn(base.card, lively, 6), 0.36),
   }
 }
 

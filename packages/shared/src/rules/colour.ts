@@ -2,13 +2,19 @@ export const defaultBrandColor = '#6E2440'
 
 const channels = (hex: string) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16))
 
+const hexOf = (values: number[]) =>
+  `#${values.map((value) => Math.round(value).toString(16).padStart(2, '0')).join('')}`.toUpperCase()
+
+/** The same hue with its strongest channel at full. Its tints stay colourful where a deep colour's go grey. */
+export function brightest(hex: string): string {
+  const strongest = Math.max(...channels(hex))
+  return hexOf(channels(hex).map((value) => (strongest === 0 ? 255 : (value * 255) / strongest)))
+}
+
 /** Moves `from` a share of the way to `to`. */
 export function mix(from: string, to: string, share: number): string {
   const target = channels(to)
-  const mixed = channels(from).map((value, at) =>
-    Math.round(value + ((target[at] ?? 0) - value) * share),
-  )
-  return `#${mixed.map((value) => value.toString(16).padStart(2, '0')).join('')}`.toUpperCase()
+  return hexOf(channels(from).map((value, at) => value + ((target[at] ?? 0) - value) * share))
 }
 
 function luminance(hex: string): number {

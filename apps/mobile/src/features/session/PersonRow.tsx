@@ -62,8 +62,10 @@ function FlagLine({ flags }: { flags: Flag[] }) {
 function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen }: Props) {
   const cramped = useCramped()
   const { name, bookingId } = person
-  const flags = flagsOf(person, currency)
-  if (person.waitingToSend) flags.unshift({ label: 'Waiting to send', tone: 'quiet' })
+  const all = flagsOf(person, currency)
+  const flags: Flag[] = person.waitingToSend
+    ? [...all.filter(({ tone }) => tone === 'warning'), { label: 'Waiting to send', tone: 'quiet' }]
+    : all
   const open = () => onOpen(sessionId, bookingId)
   return (
     <View role="group" aria-label={name} style={[styles.row, cramped && styles.stacked]}>
