@@ -44,8 +44,14 @@ async function play(schedule, build) {
 test('three phones keep every promise, whatever befalls them', { timeout: 0 }, async () => {
   const total = { schedules: 0, steps: 0, greens: 0, undone: 0, decided: 0 }
   const started = Date.now()
+  let shrinking = false
   const keepsPromises = fc.asyncProperty(schedules, async (schedule) => {
-    const { greens, undone, decided } = await play(schedule)
+    const { greens, undone, decided } = await play(schedule).catch((error) => {
+      if (!shrinking) console.error(`Shrinking ${JSON.stringify(schedule)}\n${error.message}`)
+      shrinking = true
+      throw error
+    })
+    if (shrinking) return
     total.steps += schedule.length
     total.greens += greens.length
     total.undone += undone.size

@@ -87,6 +87,8 @@ export async function openWorld(api, people, build) {
     },
 
     async noteDecided(problem, { id, bookingId }) {
+      // A stale list can ask again, which changes nothing.
+      if (world.decided.has(problem.id)) return
       world.decided.add(problem.id)
       if (!bookingId) return
       world.resolutions.add(id)

@@ -16,7 +16,7 @@ export function WaitingScreen() {
   const { online, couldntSync } = useSyncStatus()
   const send = useMutation({ mutationFn: sendNow })
   const any = waiting.length > 0
-  const why = online ? 'The server hasn’t taken these yet.' : 'The server can’t be reached.'
+  const why = online ? 'The server is slow or busy.' : 'The server can’t be reached.'
 
   return (
     <Screen
@@ -41,7 +41,7 @@ export function WaitingScreen() {
           <Notice
             tone={send.isSuccess ? 'bad' : 'warning'}
             icon="cloud-offline-outline"
-            message={`${send.isSuccess ? 'Still not sent. ' : ''}${why} They are safe here, and go by themselves while the app is open.`}
+            message={`${send.isSuccess ? 'Still not sent. ' : ''}${why} These are safe here, and are sent automatically while the app is open.`}
           />
           <FlashList
             data={waiting}
@@ -50,9 +50,7 @@ export function WaitingScreen() {
             renderItem={({ item }) => (
               <TapRow
                 tap={item}
-                trailing={
-                  <Pill icon="time-outline" label={item.kind === 'undo' ? 'Undo' : 'Check-in'} />
-                }
+                trailing={item.kind === 'undo' && <Pill icon="arrow-undo-outline" label="Undo" />}
               />
             )}
           />

@@ -71,7 +71,6 @@ export function createLoader(
     const sent = new Set(items.map(({ id }) => id))
     const gone = ids.filter((id) => !sent.has(id))
     await reads.saveRosters(items, gone)
-    await dropFinished(queue, reads)
   }
 
   const refusedAt = (businessId: string) =>
@@ -107,6 +106,7 @@ export function createLoader(
         data.needsYou.some(({ kind }) => kind === 'refusedCheckIn') ||
         Boolean(savedIn(reads.reads(), 'refusals', businessId)?.data.length)
       await Promise.all([catchUpRosters(businessId, data), anyRefused && refusals(businessId)])
+      await dropFinished(queue, reads)
     },
 
     async week(): Promise<void> {
