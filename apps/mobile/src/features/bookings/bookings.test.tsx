@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library'
+import { fireEvent, screen } from 'expo-router/testing-library'
 import { answerDialog, launchAs, pass, press, standIn, type } from '../../../test/app'
 
 /** A class of its own at the demo studio, and Zelda, who holds a 20-credit pack. */
@@ -195,8 +195,8 @@ test('a manager adds a pack in Setup, is told what is missing, and can archive i
   await press('Save')
   expect(saved()).toMatchObject({ kind: 'pack', priceMinor: 6250, credits: 5, validDays: null })
 
-  await press(/Five classes.*£62.50 · 5 credits · no end date/)
-  await press('On sale', 'switch')
+  await press('Pack · £62.50 · 5 credits · no end date')
+  fireEvent(screen.getByRole('switch', { name: 'On sale' }), 'valueChange', false)
   await press('Save')
   expect(saved().active).toBe(false)
   expect(screen.getByRole('heading', { name: 'Archived' })).toBeOnTheScreen()
