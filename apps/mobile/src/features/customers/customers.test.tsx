@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { router } from 'expo-router'
-import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library'
 import { shareAsync } from 'expo-sharing'
 import { answerDialog, launchAs, pass, press, standIn, type } from '../../../test/app'
 
@@ -22,10 +22,10 @@ const idOf = (name) =>
 describe('customers', () => {
   test('search finds a name without its accent, and offers to add one it can’t find', async () => {
     await launchAs('olivia', '/customers')
+    await screen.findByText('Ben Okafor')
     await type(SEARCH, 'diaz')
-    await pass(300)
+    await waitFor(() => expect(screen.queryByText('Ben Okafor')).not.toBeOnTheScreen())
     expect(screen.getByText('Ana Díaz')).toBeOnTheScreen()
-    expect(screen.queryByText('Ben Okafor')).toBeNull()
 
     await type(SEARCH, 'Zed Newman')
     await pass(300)

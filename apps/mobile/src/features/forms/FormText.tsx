@@ -1,4 +1,5 @@
 import RenderHtml from '@native-html/render'
+import { memo } from 'react'
 import { Card } from '@/components/Card'
 import { column, spacing, typography, useColors } from '@/theme'
 
@@ -12,8 +13,8 @@ const face = ({ fontFamily, fontSize, lineHeight }: typeof body) => ({
 // The renderer ignores any family that isn't named here.
 const systemFonts = [body, strong].flatMap(({ fontFamily = '' }) => fontFamily.split(', '))
 
-/** A form's text, from the HTML that the server made of it. */
-export function FormText({ html }: { html: string }) {
+/** A form's text, from the HTML that the server made of it. Each render parses it again. */
+export const FormText = memo(function FormText({ html }: { html: string }) {
   const colors = useColors()
   // Bold is a font of its own, and a weight on top of it would make Android fall back to another.
   const bold = { fontFamily: strong.fontFamily, fontWeight: 'normal' } as const
@@ -35,4 +36,4 @@ export function FormText({ html }: { html: string }) {
       />
     </Card>
   )
-}
+})
