@@ -1,3 +1,4 @@
+import './phone-form-data'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { Alert } from 'react-native'
 import { http } from '@/api/client'

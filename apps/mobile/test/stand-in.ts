@@ -21,12 +21,15 @@ const holdPoll = () =>
 
 /** Does what the phone's network layer does with a form: reads each `{ uri }` part from its file. */
 function encodeForm(form) {
-  const parts = [...form.entries()].flatMap(([name, value]) => {
-    const isFile = typeof value !== 'string'
-    const file = isFile ? `; filename="${value.name}"\r\nContent-Type: ${value.type}` : ''
-    const head = `--${BOUNDARY}\r\nContent-Disposition: form-data; name="${name}"${file}\r\n\r\n`
-    return [head, isFile ? standIn.files.get(value.uri) : value, '\r\n']
-  })
+  const parts = form
+    .getParts()
+    .flatMap(({ headers, string, uri }) => [
+      `--${BOUNDARY}\r\n`,
+      ...Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`),
+      '\r\n',
+      string ?? standIn.files.get(uri),
+      '\r\n',
+    ])
   return Buffer.concat([...parts, `--${BOUNDARY}--\r\n`].map((part) => Buffer.from(part))).toString(
     'base64',
   )
