@@ -1,4 +1,4 @@
-import { addDays, formatDay } from '@business-day/shared'
+import { addDays, formatDay } from '../packages/shared/src/rules/time'
 import { button, byRole, expect, field, heading, openAs, test, text } from './support/fixtures'
 
 test('a manager schedules a session, its coach takes the day off, and a colleague covers it', async ({

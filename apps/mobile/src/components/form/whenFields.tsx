@@ -1,6 +1,7 @@
 import { formatDay, readClock } from '@business-day/shared'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
+import { z } from 'zod'
 import { Month } from '../calendar/Month'
 import { PickerButton, type LabelledProps } from '../Input'
 import { Sheet } from '../Sheet'
@@ -48,6 +49,11 @@ export function DateField({ name, opensAt, minDate, onChosen, ...labels }: DateP
   )
 }
 
+const unreadableTime = 'Enter a time such as 18:00 or 6.30 pm.'
+
+/** The rule for a `TimeField`'s value. */
+export const timeValue = z.string(unreadableTime)
+
 /** Holds `18:00`, and says under the field how it read what was typed. */
 export function TimeField({ name, label }: { name: string; label: string }) {
   const { value } = useField<string | number | null>(name)
@@ -63,7 +69,7 @@ export function TimeField({ name, label }: { name: string; label: string }) {
       autoCorrect={false}
       parse={readClock}
       format={String}
-      unreadable="Enter a time such as 18:00 or 6.30 pm."
+      unreadable={unreadableTime}
     />
   )
 }

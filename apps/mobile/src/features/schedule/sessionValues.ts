@@ -1,5 +1,6 @@
 import { clockOf, dateOf, fields, sessionInput, type SessionSummary } from '@business-day/shared'
 import { z } from 'zod'
+import { timeValue } from '@/components/form/whenFields'
 
 /** The API's own rules for a session, with its start asked for as a date and a time. */
 export const sessionValues = sessionInput
@@ -12,7 +13,7 @@ export const sessionValues = sessionInput
   })
   .extend({
     date: fields.date,
-    time: z.string('Enter a time such as 18:00 or 6.30 pm.'),
+    time: timeValue,
     minimum: sessionInput.shape.minimum.nullable(),
     staffIds: sessionInput.shape.staffIds.unwrap(),
     weekly: z.boolean().optional(),

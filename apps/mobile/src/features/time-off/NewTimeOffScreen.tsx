@@ -16,7 +16,7 @@ import { RequestError } from '@/api/RequestError'
 import { SelectField, TextField, ToggleField } from '@/components/form/fields'
 import { FormScreen } from '@/components/form/FormScreen'
 import { useSchemaForm } from '@/components/form/useSchemaForm'
-import { DateField, TimeField } from '@/components/form/whenFields'
+import { DateField, TimeField, timeValue } from '@/components/form/whenFields'
 import { goBack } from '@/components/Header'
 import { showSnack } from '@/components/Snackbar'
 import { Loaded } from '@/components/States'
@@ -27,7 +27,6 @@ import { spanOf, titleOf } from './words'
 
 const EVERY_LOCATION = 'every'
 
-const time = z.string('Enter a time such as 18:00 or 6.30 pm.')
 const common = z.object({
   userId: z.string(),
   locationId: z.string(),
@@ -38,7 +37,7 @@ const common = z.object({
 const entryValues = z
   .discriminatedUnion('wholeDays', [
     common.extend({ wholeDays: z.literal(true) }),
-    common.extend({ wholeDays: z.literal(false), fromTime: time, untilTime: time }),
+    common.extend({ wholeDays: z.literal(false), fromTime: timeValue, untilTime: timeValue }),
   ])
   .refine(
     (values) => values.wholeDays || values.from + values.fromTime < values.until + values.untilTime,
