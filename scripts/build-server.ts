@@ -28,7 +28,6 @@ async function bundleApi(entry: string, outdir: string, splitting: boolean): Pro
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    keepNames: true,
     logLevel: 'error',
     plugins: [swc.esbuild(swcOptions)],
 

@@ -58,14 +58,16 @@ const prepareRosters = (db: Database, name: string, condition: SQL | undefined) 
 
 type Row = Awaited<ReturnType<ReturnType<typeof prepareRosters>['execute']>>[number]
 
-const toDetail = (row: Row, zone: string): SessionDetail => ({
-  ...toSummary(row, zone),
-  roster: row.roster.map((person) => ({
-    ...person,
-    toPayMinor: amountOwed(person),
-    checkInAt: person.checkInAt && local(Date.parse(person.checkInAt), zone),
-  })),
-})
+// Copying these objects by spread costs more than the rest of the reply.
+const toDetail = (row: Row, zone: string): SessionDetail =>
+  Object.assign({}, toSummary(row, zone), {
+    roster: row.roster.map((person) =>
+      Object.assign(person, {
+        toPayMinor: amountOwed(person),
+        checkInAt: person.checkInAt && local(Date.parse(person.checkInAt), zone),
+      }),
+    ),
+  })
 
 @Injectable()
 export class Rosters {

@@ -4,6 +4,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { activities } from '../activities/activities.tables'
 import { staffName } from '../auth/auth.tables'
 import { found } from '../core/errors'
+import { remembering } from '../core/remembering'
 import { local } from '../core/zones'
 import { Database } from '../database/database'
 import type { Tenant } from '../http/handle'
@@ -11,30 +12,40 @@ import { locations } from '../locations/locations.tables'
 import { blockedBy } from './blocked-by'
 import { sessions } from './sessions.tables'
 
-export const summaryFields = {
-  id: sessions.id,
-  businessId: sessions.businessId,
-  version: sessions.version,
-  activityId: sessions.activityId,
-  activityName: activities.name,
-  priceMinor: activities.priceMinor,
-  locationId: sessions.locationId,
-  locationName: locations.name,
-  startsAt: sessions.startsAt,
-  endsAt: sessions.endsAt,
-  capacity: sessions.capacity,
-  minimum: sessions.minimum,
-  booked: sessions.booked,
-  arrived: sessions.arrived,
-  waiting: sessions.waiting,
-  status: sessions.status,
-  seriesId: sessions.seriesId,
-  blockedBy,
-  staff: sql<[id: string, name: string][] | null>`(
-    select json_agg(json_build_array(users.id, ${staffName}) order by ${staffName})
+/** Everything a summary is made from, in the order that `Facts` names it. */
+const facts = sql<string>`json_build_array(
+  sessions.id, sessions.version, sessions.activity_id, activities.name, activities.price_minor,
+  sessions.location_id, locations.name, sessions.starts_at, sessions.ends_at, sessions.capacity,
+  sessions.minimum, sessions.booked, sessions.arrived, sessions.waiting, sessions.status,
+  sessions.series_id, ${blockedBy},
+  array(
+    select array[users.id::text, ${staffName}]
     from session_staff s join users on users.id = s.user_id where s.session_id = sessions.id
-  )`,
-}
+  )
+)::text`
+
+type Facts = [
+  id: string,
+  version: number,
+  activityId: string,
+  activityName: string,
+  priceMinor: number,
+  locationId: string,
+  locationName: string,
+  startsAt: string,
+  endsAt: string,
+  capacity: number,
+  minimum: number,
+  booked: number,
+  arrived: number,
+  waiting: number,
+  status: SessionSummary['status'],
+  seriesId: string | null,
+  blockedBy: SessionSummary['blockedBy'],
+  staff: [id: string, name: string][],
+]
+
+export const summaryFields = { businessId: sessions.businessId, facts }
 
 /** The one query behind every list of sessions. Add a `where`, and map rows with `toSummary`. */
 export const selectSummaries = (db: Database) =>
@@ -46,18 +57,33 @@ export const selectSummaries = (db: Database) =>
 
 type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number]
 
-export const toSummary = (
-  { startsAt, endsAt, staff, ...row }: SummaryRow,
-  zone: string,
-): SessionSummary => ({
-  ...row,
-  start: local(startsAt, zone),
-  end: local(endsAt, zone),
-  durationMin: (+endsAt - +startsAt) / MINUTE,
-  placesLeft: placesLeft(row),
-  staffIds: staff?.map(([id]) => id) ?? [],
-  staffNames: staff?.map(([, name]) => name) ?? [],
-})
+function summarise({ businessId, facts }: SummaryRow, zone: string): SessionSummary {
+  // prettier-ignore
+  const [
+    id, version, activityId, activityName, priceMinor, locationId, locationName, startsAt, endsAt,
+    capacity, minimum, booked, arrived, waiting, status, seriesId, blockedBy, staff,
+  ] = JSON.parse(facts) as Facts
+  const [start, end] = [Date.parse(startsAt), Date.parse(endsAt)]
+  staff.sort((a, b) => a[1].localeCompare(b[1]))
+  // prettier-ignore
+  return Object.freeze({
+    id, businessId, version, activityId, activityName, priceMinor, locationId, locationName,
+    capacity, minimum, booked, arrived, waiting, status, seriesId, blockedBy,
+    start: local(start, zone),
+    end: local(end, zone),
+    durationMin: (end - start) / MINUTE,
+    placesLeft: placesLeft({ capacity, booked }),
+    staffIds: staff.map(([userId]) => userId),
+    staffNames: staff.map(([, name]) => name),
+  })
+}
+
+// Most sessions are the same from one read to the next. The key is all that a summary is made
+// from, freshly read, so a remembered one can't be stale.
+const remembered = remembering<SessionSummary>(5000)
+
+export const toSummary = (row: SummaryRow, zone: string) =>
+  remembered(zone + row.facts, () => summarise(row, zone))
 
 @Injectable()
 export class SessionSummaries {

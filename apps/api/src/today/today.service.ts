@@ -30,13 +30,13 @@ const setup = sql<Today['setup']>`json_build_object(
 
 function dayOf(date: string, zone: string, summaries: SessionSummary[]): BusinessDay {
   const { from, to } = daySpan(date, zone)
+  const nextDate = addDays(date, 1)
   return {
     date,
     first: local(from, zone),
     last: local(+to - 1, zone),
-    sessions: summaries.filter(
-      ({ start, end }) => Date.parse(start) < +to && Date.parse(end) > +from,
-    ),
+    // Both are local text, so a session that ends at midnight belongs only to the day before.
+    sessions: summaries.filter(({ start, end }) => start < nextDate && end > `${date}T00:00:01`),
   }
 }
 
