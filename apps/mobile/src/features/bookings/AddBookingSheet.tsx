@@ -1,9 +1,4 @@
-import {
-  plural,
-  sessionTitle,
-  type CustomerSummary,
-  type SessionSummary,
-} from '@business-day/shared'
+import { sessionTitle, type CustomerSummary, type SessionSummary } from '@business-day/shared'
 import { useState } from 'react'
 import { Avatar } from '@/components/Avatar'
 import { Button } from '@/components/Button'
@@ -24,7 +19,7 @@ export function AddBookingSheet({ session, onClose }: Props) {
   return (
     <Sheet
       title="Add booking"
-      subtitle={`${sessionTitle(session)} · ${plural(session.placesLeft, 'place')} left`}
+      subtitle={`${sessionTitle(session)} · ${session.placesLeft} left`}
       tall={!customer}
       onClose={onClose}
     >

@@ -196,7 +196,7 @@ test('a manager adds a pack in Setup, is told what is missing, and can archive i
   expect(saved()).toMatchObject({ kind: 'pack', priceMinor: 6250, credits: 5, validDays: null })
 
   await press('Pack · £62.50 · 5 credits · no end date')
-  fireEvent(screen.getByRole('switch', { name: 'On sale' }), 'valueChange', false)
+  fireEvent(screen.getByLabelText('On sale'), 'valueChange', false)
   await press('Save')
   expect(saved().active).toBe(false)
   expect(screen.getByRole('heading', { name: 'Archived' })).toBeOnTheScreen()
