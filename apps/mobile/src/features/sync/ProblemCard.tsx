@@ -2,6 +2,7 @@ import { can, routes } from '@business-day/shared'
 import { useMutation } from '@tanstack/react-query'
 import { StyleSheet } from 'react-native'
 import { useAccount } from '@/api/account'
+import { useConnection } from '@/api/connection'
 import { useWrite } from '@/api/hooks'
 import type { RequestError } from '@/api/RequestError'
 import { Button } from '@/components/Button'
@@ -41,7 +42,7 @@ export function ProblemCard({ problem, forget, tryAgain }: Props) {
   const resolveCall = useWrite(routes.resolveCheckIn, { businessId })
   const dismissCall = useWrite(routes.dismissCheckIn, { businessId })
 
-  const fix = useMutation({
+  const fix = useMutation<unknown, RequestError>({
     async mutationFn() {
       if (origin === 'failed') return tryAgain(id)
       await resolveCall.mutateAsync({ params: { id } })
@@ -49,13 +50,15 @@ export function ProblemCard({ problem, forget, tryAgain }: Props) {
       await forget(businessId, id)
     },
   })
-  const dismiss = useMutation({
+  const dismiss = useMutation<unknown, RequestError>({
     async mutationFn() {
       if (decidesForAll) await dismissCall.mutateAsync({ params: { id } }).catch(unlessUnknown)
       await forget(businessId, id)
     },
   })
-  const failure = (fix.submittedAt > dismiss.submittedAt ? fix : dismiss).error
+  const { error } = fix.submittedAt > dismiss.submittedAt ? fix : dismiss
+  const online = useConnection((connection) => connection.online)
+  const failure = online && error?.code === 'blockedOffline' ? null : error
   const fixLabel =
     origin === 'failed' ? 'Try again' : decidesForAll && action && actionLabels[action]
 
