@@ -1,14 +1,3 @@
-import { lazy, Suspense } from 'react'
-import { Loading } from '../States'
-import type { MonthProps } from './MonthGrid'
+import { deferred } from '../deferred'
 
-// What two routes share goes into the first download, and the calendar is too big for that.
-const Grid = lazy(async () => ({ default: (await import('./MonthGrid')).MonthGrid }))
-
-export function Month(props: MonthProps) {
-  return (
-    <Suspense fallback={<Loading />}>
-      <Grid {...props} />
-    </Suspense>
-  )
-}
+export const Month = deferred(async () => (await import('./MonthGrid')).MonthGrid)

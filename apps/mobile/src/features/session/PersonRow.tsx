@@ -10,10 +10,10 @@ import { Stack } from '@/components/Stack'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
 import { useCramped } from '@/components/useCramped'
+import { StatusPill } from '@/features/bookings/StatusPill'
 import type { ShownRow } from '@/offline'
 import { spacing } from '@/theme'
 import { flagsOf, type Flag } from './flags'
-import { StatusPill } from './StatusPill'
 
 /** `moved` marks a booking that left for another session while its row was on screen. */
 export type Person = ShownRow & { moved?: boolean }
@@ -93,7 +93,7 @@ function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen
         />
       ) : (
         <Stack row gap="none" style={styles.status}>
-          {person.moved ? <Pill label="Moved" icon="arrow-forward" /> : <StatusPill row={person} />}
+          {person.moved ? <Pill label="Moved" icon="arrow-forward" /> : <StatusPill {...person} />}
           <IconButton
             label={`More for ${name}`}
             icon="ellipsis-vertical"

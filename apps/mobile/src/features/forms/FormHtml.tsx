@@ -14,7 +14,7 @@ const face = ({ fontFamily, fontSize, lineHeight }: typeof body) => ({
 const systemFonts = [body, strong].flatMap(({ fontFamily = '' }) => fontFamily.split(', '))
 
 /** A form's text, from the HTML that the server made of it. Each render parses it again. */
-export const FormText = memo(function FormText({ html }: { html: string }) {
+export const FormHtml = memo(function FormHtml({ html }: { html: string }) {
   const colors = useColors()
   // Bold is a font of its own, and a weight on top of it would make Android fall back to another.
   const bold = { fontFamily: strong.fontFamily, fontWeight: 'normal' } as const

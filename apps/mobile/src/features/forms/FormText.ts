@@ -1,0 +1,1 @@
+export { FormHtml as FormText } from './FormHtml'

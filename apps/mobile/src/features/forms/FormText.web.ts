@@ -1,0 +1,3 @@
+import { deferred } from '@/components/deferred'
+
+export const FormText = deferred(async () => (await import('./FormHtml')).FormHtml)
