@@ -6,8 +6,9 @@ import { Labelled } from '@/components/Input'
 import { Notice } from '@/components/Notice'
 import { Picture } from '@/components/Picture'
 import { Stack } from '@/components/Stack'
+import { Loading } from '@/components/States'
 import { CameraDenied, choosePhotos, takePhoto, type Photo } from '@/platform/photos'
-import type { FormPhoto } from './formPhotos'
+import { onItsWay, type FormPhoto } from './formPhotos'
 
 interface Props {
   name: string
@@ -17,20 +18,17 @@ interface Props {
 }
 
 export function PhotosField({ name, most = 1, ...labels }: Props) {
-  const { value: photos = [], onChange, error } = useField<FormPhoto[]>(name)
-  const [busy, setBusy] = useState(false)
+  const { value = [], onChange, error } = useField<FormPhoto[]>(name)
   const [failure, setFailure] = useState<Error>()
+  const photos = value.filter(({ uri }) => uri)
+  const busy = photos.length < value.length
   const room = most - photos.length
 
-  function add(pick: () => Promise<Photo[]>) {
-    setBusy(true)
+  async function add(pick: () => Promise<Photo[]>) {
     setFailure(undefined)
-    void pick()
-      .then(
-        (files) => onChange([...photos, ...files.map((file) => ({ uri: file.uri, file }))]),
-        setFailure,
-      )
-      .finally(() => setBusy(false))
+    onChange([...photos, onItsWay])
+    const files = (await pick().catch(setFailure)) ?? []
+    onChange([...photos, ...files.map((file) => ({ uri: file.uri, file }))])
   }
 
   return (
@@ -50,6 +48,7 @@ export function PhotosField({ name, most = 1, ...labels }: Props) {
             </Stack>
           )
         })}
+        {busy && <Loading />}
       </Stack>
       {room > 0 && (
         <Stack row wrap gap="sm">

@@ -9,7 +9,15 @@ export interface FormPhoto {
   file?: Photo
 }
 
-export const formPhotos = z.custom<FormPhoto[]>()
+/** Holds the place of what is being picked and shrunk, so that the form isn't sent without it. */
+export const onItsWay: FormPhoto = { uri: '' }
+
+export const formPhotos = z
+  .custom<FormPhoto[]>()
+  .refine(
+    (photos) => photos.every(({ uri }) => uri),
+    'A picture is still loading. Try again in a moment.',
+  )
 
 export const savedPhotos = (url: string | null | undefined): FormPhoto[] =>
   url ? [{ uri: serverUrl + url }] : []

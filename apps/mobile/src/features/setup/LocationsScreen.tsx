@@ -22,7 +22,7 @@ export function LocationsScreen() {
   return (
     <Screen
       title="Locations"
-      subtitle="The rooms and sites where sessions run"
+      subtitle="Where sessions run"
       onRefresh={locations.refetch}
       footer={<Button grow icon="add" label="Add location" onPress={() => setEditing({})} />}
     >

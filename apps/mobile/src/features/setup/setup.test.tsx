@@ -83,6 +83,23 @@ describe('issues', () => {
     expect(screen.getByText('In progress')).toBeOnTheScreen()
   })
 
+  test('a report isn’t sent without a photo that is still loading', async () => {
+    Picker.launchImageLibraryAsync.mockReturnValue(
+      new Promise((resolve) => setTimeout(resolve, 5000, picked([800, 600]))),
+    )
+    const priya = await launchAs('priya', '/issues/new')
+    await type('Title', 'Cracked mirror')
+    await press('Library')
+    await press('Report')
+    expect(screen.getByRole('alert')).toHaveTextContent(/still loading/)
+    await pass(5000)
+    await press('Report')
+    expect(priya.get('/issues').items[0]).toMatchObject({
+      title: 'Cracked mirror',
+      photoUrls: { length: 1 },
+    })
+  })
+
   test('a denied camera is explained, with Settings and the library still on offer', async () => {
     Picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false })
     await launchAs('priya', '/issues/new')
