@@ -44,7 +44,7 @@ test('a manager and a coach work an evening at the door, each seeing the otherâ€
   await test.step('a walk-in gets a place once capacity is raised', async () => {
     await expect(button(desk, 'Add booking')).toBeDisabled()
     await button(desk, 'Session menu').click()
-    await button(desk, 'Change capacity').click()
+    await button(desk, /^Change capacity/).click()
     await button(desk, 'One more').click()
     await button(desk, 'Save').click()
     await expect(tile(door, 'Places left', 1)).toBeVisible()
@@ -67,7 +67,7 @@ test('a manager and a coach work an evening at the door, each seeing the otherâ€
   await test.step('the coach wraps up', async () => {
     await expect(text(door, 'Offline')).toHaveCount(0)
     await button(door, 'Session menu').click()
-    await button(door, 'Wrap up').click()
+    await button(door, /^Wrap up/).click()
     await button(door, 'Mark no-shows').click()
     await expect(row(desk, 'Elif Kaya')).toContainText('No-show')
     await expect(tile(desk, 'Booked', '4/6')).toBeVisible()

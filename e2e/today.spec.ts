@@ -48,7 +48,7 @@ test('every kind of “Needs you” item opens the place where it is fixed', asy
     [/is 2 short$/, () => text(page, '2 people short of its minimum')],
     [/and 1 waiting$/, () => text(page, 'Wren Ellis'), 'in a sheet'],
     [/hasn’t signed Waiver$/, () => heading(page, /forms/i)],
-    [/^Shower 2/, () => byRole(page, 'radio', 'In progress')],
+    [/^Shower 2/, () => button(page, 'Mark done')],
   ]
   for (const [item, fix, inSheet] of fixes) {
     await button(page, item).click()
@@ -56,6 +56,22 @@ test('every kind of “Needs you” item opens the place where it is fixed', asy
     if (inSheet) await button(page, 'Close').click()
     await button(page, 'Back').click()
   }
+})
+
+test('rows stay under the finger when the offline banner appears in the middle of a queue', async ({
+  page,
+  server,
+  studio,
+}) => {
+  const session = await studio.addSession({ capacity: 12 })
+  for (const letter of 'ABCDEFGHIJKL') await studio.book(session, `Guest ${letter}`)
+  await openAs(page, server, studio.owner, `/sessions/${session.id}`)
+  const next = button(page, 'Check in Guest C')
+  const { y } = await next.boundingBox()
+  await button(page, 'Check in Guest B').tap()
+  await page.context().setOffline(true)
+  await expect(text(page, 'Offline')).toBeVisible()
+  await expect.poll(async () => (await next.boundingBox()).y).toBe(y)
 })
 
 for (const [colorScheme, width] of [
@@ -85,7 +101,8 @@ for (const [colorScheme, width] of [
     await button(page, /^Vinyasa Flow, .* 1 left$/).click()
     await check(button(page, 'Check in Ben Okafor'))
     await button(page, 'Session menu').click()
-    await button(page, 'Assign staff').click()
+    await check(button(page, /^Assign staff/))
+    await button(page, /^Assign staff/).click()
     await check(byRole(page, 'checkbox', 'Priya Nair'))
     await button(page, 'Close').click()
     await button(page, 'Back').click()

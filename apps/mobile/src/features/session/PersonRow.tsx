@@ -69,20 +69,18 @@ function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen
   const open = () => onOpen(sessionId, bookingId)
   return (
     <View role="group" aria-label={name} style={[styles.row, cramped && styles.stacked]}>
+      {!cramped && <Avatar name={name} />}
       <Tappable
         aria-label={[name, where, ...flags.map(({ label }) => label)].filter(Boolean).join(', ')}
         disabled={person.moved}
         onPress={open}
         style={[styles.who, !cramped && styles.grow]}
       >
-        {!cramped && <Avatar name={name} />}
-        <Stack grow gap="none">
-          <Text variant="heading" numberOfLines={2}>
-            {name}
-          </Text>
-          {where ? <Text variant="small">{where}</Text> : null}
-          <FlagLine flags={flags} />
-        </Stack>
+        <Text variant="heading" numberOfLines={2}>
+          {name}
+        </Text>
+        {where ? <Text variant="small">{where}</Text> : null}
+        <FlagLine flags={flags} />
       </Tappable>
       {canCheckIn ? (
         <Button
@@ -119,8 +117,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  who: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  grow: { flex: 1 },
+  who: { justifyContent: 'center' },
+  grow: { flex: 1, marginLeft: 2 },
   shrink: { flexShrink: 1 },
   status: { justifyContent: 'space-between' },
   more: { marginRight: -spacing.md },

@@ -12,7 +12,8 @@ import { Stack } from '@/components/Stack'
 import { Empty } from '@/components/States'
 import type { ShownSession } from '@/offline'
 import { radius, spacing, themedStyles } from '@/theme'
-import { offersCheckIn, PersonRow } from './PersonRow'
+import { offersCheckIn, PersonRow, type Person } from './PersonRow'
+import { useHoldStill } from './useHoldStill'
 import { useSteadyRows } from './useSteadyRows'
 
 const filters = {
@@ -50,6 +51,7 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
   const refreshControl = usePullToRefresh(onRefresh)
   const [filter, setFilter] = useState<Filter>('all')
   const [query, setQuery] = useState<string>()
+  const { list, onTouchStart, onLayout } = useHoldStill<Person>()
   const searching = query !== undefined
   const rows = useSteadyRows(session.roster, [tidied, filter, query].join(), ({ name, status }) =>
     searching ? filters.all.has(status) && matchesSearch(name, query) : filters[filter].has(status),
@@ -61,7 +63,7 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
   const mayAdd = may('book') && session.status === 'scheduled' && (searching || filter === 'all')
 
   return (
-    <Stack grow gap="xs">
+    <Stack grow gap="xs" onTouchStart={onTouchStart} onLayout={onLayout}>
       <Stack row gap="sm" style={styles.tools}>
         <Stack grow>
           {searching ? (
@@ -92,6 +94,7 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
         <FlashList
           // A new view starts from its top.
           key={filter}
+          ref={list}
           data={rows}
           keyExtractor={({ bookingId }) => bookingId}
           keyboardShouldPersistTaps="handled"

@@ -78,7 +78,6 @@ function Actions({ session, now, onPage, onClose }: ActionsProps) {
             key="staff"
             icon="people-outline"
             title="Assign staff"
-            aria-label="Assign staff"
             detail={session.staffNames.join(', ') || 'Nobody yet'}
             onPress={() => onPage('staff')}
           />,
@@ -86,7 +85,6 @@ function Actions({ session, now, onPage, onClose }: ActionsProps) {
             key="capacity"
             icon="resize-outline"
             title="Change capacity"
-            aria-label="Change capacity"
             detail={plural(session.capacity, 'place')}
             onPress={() => onPage('capacity')}
           />,
@@ -94,7 +92,6 @@ function Actions({ session, now, onPage, onClose }: ActionsProps) {
             key="edit"
             icon="create-outline"
             title="Edit"
-            aria-label="Edit"
             detail="Change its time or place, or cancel it"
             onPress={() => {
               onClose()
@@ -106,7 +103,6 @@ function Actions({ session, now, onPage, onClose }: ActionsProps) {
           <ListRow
             icon="swap-horizontal-outline"
             title="Ask for cover"
-            aria-label="Ask for cover"
             detail="If you can’t take it"
             disabled={cover.isPending}
             onPress={askForCover}
@@ -115,7 +111,6 @@ function Actions({ session, now, onPage, onClose }: ActionsProps) {
         <ListRow
           icon="checkmark-done-outline"
           title="Wrap up"
-          aria-label="Wrap up"
           detail={
             available
               ? `Mark ${plural(count, 'no-show')}`

@@ -1,5 +1,5 @@
 import { clockOf, type SessionSummary } from '@business-day/shared'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Pill } from '@/components/Pill'
 import { Stack } from '@/components/Stack'
 import { Tappable } from '@/components/Tappable'
@@ -8,6 +8,8 @@ import { useCramped } from '@/components/useCramped'
 import { radius, spacing, themedStyles } from '@/theme'
 import { FillBar } from './FillBar'
 import { doorIsOpen, hasEnded, placeAndStaff, standingOf } from './standing'
+
+const TIME_WIDTH = 51
 
 interface Props {
   session: SessionSummary
@@ -19,20 +21,33 @@ interface Props {
   owner?: { label: string; color: string }
 }
 
+/**
+ * Voice control needs the label to hold the visible words in source order. That order is the one
+ * worth hearing, activity first, and the reversed rows and columns put each part in its place.
+ */
 export function SessionCard({ session, now, onPress, current, owner }: Props) {
   const styles = useStyles()
   const cramped = useCramped()
-  const { activityName, durationMin, booked, capacity, arrived } = session
+  const { fontScale } = useWindowDimensions()
+  const timeColumn = !cramped && { minWidth: TIME_WIDTH * fontScale }
+  const { activityName, booked, capacity, arrived } = session
   const standing = standingOf(session, now)
   const live = session.status === 'scheduled'
-  const countsArrivals = doorIsOpen(session, now) || hasEnded(session, now)
-  const spoken = [
-    `${activityName}, ${clockOf(session.start)}`,
-    owner?.label,
+  const [clock, length, place] = [
+    clockOf(session.start),
+    `${session.durationMin} min`,
     placeAndStaff(session),
-    live && `${booked} of ${capacity} booked`,
-    live && countsArrivals && `${arrived} in`,
+  ]
+  const taken = `${booked}/${capacity}`
+  const arrivals = doorIsOpen(session, now) || hasEnded(session, now) ? ` · ${arrived} in` : ''
+  const spoken = [
+    activityName,
+    clock,
+    length,
+    place,
+    live && `${taken} (booked)${arrivals}`,
     standing.label,
+    owner?.label,
   ]
   return (
     <Tappable
@@ -40,51 +55,59 @@ export function SessionCard({ session, now, onPress, current, owner }: Props) {
       onPress={onPress}
       style={[styles.card, current && styles.current]}
     >
+      <View style={styles.body}>
+        <View style={cramped ? styles.stacked : styles.columns}>
+          <Stack gap="none" grow={!cramped}>
+            <View style={cramped ? styles.upwards : styles.backwards}>
+              <Text
+                variant="heading"
+                color={live ? 'text' : 'quiet'}
+                numberOfLines={2}
+                style={!cramped && styles.fill}
+              >
+                {activityName}
+              </Text>
+              <Text variant="heading" figures style={timeColumn}>
+                {clock}
+              </Text>
+            </View>
+            <View style={!cramped && styles.columns}>
+              <Text variant="small" color="quiet" style={timeColumn}>
+                {length}
+              </Text>
+              <Text variant="small" color="quiet" numberOfLines={2} style={!cramped && styles.fill}>
+                {place}
+              </Text>
+            </View>
+          </Stack>
+          <View style={cramped ? styles.line : styles.counts}>
+            {live && (
+              <Text variant="small" color="quiet">
+                <Text variant="label">{taken}</Text>
+                {arrivals}
+              </Text>
+            )}
+            <Pill {...standing} />
+          </View>
+        </View>
+        {live && <FillBar session={session} />}
+      </View>
       {owner && (
         <Stack row gap="sm">
           <View style={[styles.dot, { backgroundColor: owner.color }]} />
-          <Text variant="label" style={[styles.shrink, { color: owner.color }]}>
+          <Text variant="label" style={[styles.fill, { color: owner.color }]}>
             {owner.label}
           </Text>
         </Stack>
       )}
-      <View style={cramped ? styles.stacked : styles.columns}>
-        <View style={cramped ? styles.line : styles.when}>
-          <Text variant="heading" figures>
-            {clockOf(session.start)}
-          </Text>
-          <Text variant="small" color="quiet">
-            {durationMin} min
-          </Text>
-        </View>
-        <Stack gap="none" grow={!cramped}>
-          <Text variant="heading" color={live ? 'text' : 'quiet'} numberOfLines={2}>
-            {activityName}
-          </Text>
-          <Text variant="small" color="quiet" numberOfLines={2}>
-            {placeAndStaff(session)}
-          </Text>
-        </Stack>
-        <View style={cramped ? styles.line : styles.counts}>
-          <Pill {...standing} />
-          {live && (
-            <Text variant="small" color="quiet">
-              <Text variant="label">
-                {booked}/{capacity}
-              </Text>
-              {countsArrivals ? ` · ${arrived} in` : ''}
-            </Text>
-          )}
-        </View>
-      </View>
-      {live && <FillBar session={session} />}
     </Tappable>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    gap: 6,
+    flexDirection: 'column-reverse',
+    gap: spacing.xs,
     paddingHorizontal: 14,
     paddingTop: 9,
     paddingBottom: 10,
@@ -95,10 +118,12 @@ const useStyles = themedStyles((colors) => ({
   },
   current: { borderColor: colors.accent },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
-  shrink: { flexShrink: 1 },
+  body: { gap: 6 },
+  fill: { flex: 1 },
   columns: { flexDirection: 'row', gap: 10 },
-  when: { minWidth: 50 },
-  counts: { alignItems: 'flex-end' },
+  backwards: { flexDirection: 'row-reverse', gap: 10 },
+  upwards: { flexDirection: 'column-reverse' },
+  counts: { flexDirection: 'column-reverse', justifyContent: 'flex-end', alignItems: 'flex-end' },
   stacked: { gap: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 }))

@@ -52,7 +52,7 @@ export function SetupPrompts({ setup }: { setup: Today['setup'] }) {
             key={key}
             title={title}
             detail={setup[key] ? 'Done' : detail}
-            aria-label={setup[key] ? `${title}, done` : title}
+
             leading={
               <Icon
                 name={setup[key] ? 'checkmark-circle' : 'ellipse-outline'}
