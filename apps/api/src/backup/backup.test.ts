@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process'
-import { readFileSync, writeFileSync } from 'node:fs'
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { gunzipSync } from 'node:zlib'
 import sharp from 'sharp'
@@ -34,7 +34,10 @@ beforeAll(async () => {
   const server = await startServer(source)
   studio = await openStudio(server)
   session = await studio.addSession()
-  const customer = await studio.addCustomer(awkward)
+  const customer = await studio.addCustomer(awkward, { email: 'zoe@example.com' })
+  // With a file where mail is saved, none can go out, so the confirmation stays queued.
+  rmSync(join(source.DATA_DIR, 'mail'), { recursive: true })
+  writeFileSync(join(source.DATA_DIR, 'mail'), '')
   await studio.sell(customer)
   await studio.book(session, customer)
   const issue = new FormData()
@@ -71,6 +74,9 @@ test(`a backup of the embedded database restores whole into ${onPostgres ? 'Post
   onTestFinished(() => server.stop())
   const { roster } = await caller(server.url, studio.owner).get(`/sessions/${session.id}`)
   expect(roster).toMatchObject([{ name: awkward, creditsLeft: 4 }])
+  await expect
+    .poll(() => readdirSync(join(target.DATA_DIR, 'mail')), { timeout: 30_000 })
+    .toHaveLength(1)
 })
 
 test.skipIf(onPostgres)(

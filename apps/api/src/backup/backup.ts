@@ -3,7 +3,8 @@ import { pipeline } from 'node:stream/promises'
 import { createGzip } from 'node:zlib'
 import { StartupError } from '../core/settings'
 import type { Database } from '../database/database'
-import { toLine } from './format'
+import { unsentMail } from '../mail/mail-jobs'
+import { toLine, UNSENT_MAIL } from './format'
 import { migrationsIn, tablesOf } from './tables'
 
 async function* lines(db: Database) {
@@ -17,6 +18,7 @@ async function* lines(db: Database) {
     }
     await db.run('close saving')
   }
+  yield toLine({ table: UNSENT_MAIL, rows: await unsentMail(db) })
 }
 
 /** Writes one snapshot of the database to a new file that only its owner can read. */

@@ -8,6 +8,9 @@ export const header = z.object({
   migrations: z.int().positive(),
 })
 
+/** The name that a batch of unsent mail goes by. Its jobs live outside the product's tables. */
+export const UNSENT_MAIL = 'unsent mail'
+
 export const batch = z.object({ table: z.string(), rows: z.array(z.unknown()) })
 
 /** Some line readers also break at the Unicode separators, which JSON leaves as they are. */

@@ -5,9 +5,11 @@ import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { pipeline } from 'node:stream'
 import { createGunzip } from 'node:zlib'
+import type PgBoss from 'pg-boss'
 import { StartupError } from '../core/settings'
 import type { Database } from '../database/database'
-import { batch, header } from './format'
+import { jobOptions, newBoss, QUEUE, startBoss } from '../mail/mail-jobs'
+import { batch, header, UNSENT_MAIL } from './format'
 import { migrationsIn, tablesOf } from './tables'
 
 async function* read(path: string) {
@@ -49,7 +51,12 @@ async function migrationsUpTo(count: number, migrations: string): Promise<string
   return folder
 }
 
-async function load(db: Database, path: string, migrationCount: number): Promise<void> {
+async function load(
+  db: Database,
+  boss: PgBoss,
+  path: string,
+  migrationCount: number,
+): Promise<void> {
   const { rows: people } = await db.run('select id from users limit 1')
   if (people.length > 0 || (await migrationsIn(db)) !== migrationCount) {
     throw new StartupError(
@@ -59,6 +66,10 @@ async function load(db: Database, path: string, migrationCount: number): Promise
   const tables = await tablesOf(db)
   for await (const line of read(path)) {
     if (!('table' in line)) continue
+    if (line.table === UNSENT_MAIL) {
+      for (const job of line.rows) await boss.send(QUEUE, Object(job), jobOptions)
+      continue
+    }
     const table = tables.find(({ name }) => name === line.table)
     if (!table)
       throw new StartupError(
@@ -90,5 +101,11 @@ export async function restore(
 
   const folder = await migrationsUpTo(first.data.migrations, migrations)
   const db = await open(folder).finally(() => rm(folder, { recursive: true }))
-  await db.transaction(() => load(db, path, first.data.migrations)).finally(() => db.engine.close())
+  const boss = newBoss(db)
+  try {
+    await startBoss(boss)
+    await db.transaction(() => load(db, boss, path, first.data.migrations))
+  } finally {
+    await db.engine.close()
+  }
 }

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common'
 import { sql } from 'drizzle-orm'
 import { Clock } from '../core/clock'
 import { Database } from '../database/database'
-import { epochMs, prepareRow, rowsOf } from '../database/prepare-row'
+import { epochMs, prepareRow, rowsOf, unseen } from '../database/prepare-row'
 import type { Actor } from '../http/handle'
 import { inBusiness, scopeValues, withinScope } from '../sessions/session-filters'
 import type {
@@ -16,7 +16,7 @@ import type {
 
 const businessId = sql`${sql.placeholder('businessId')}::uuid`
 const now = sql`${sql.placeholder('now')}::timestamptz`
-const anyOf = (name: string) => sql`any(${sql.placeholder(name)}::uuid[])`
+const anyOf = (name: string) => sql`any(${unseen(name, 'uuid[]')})`
 const records = (name: string) => sql`json_to_recordset(${sql.placeholder(name)}::text::json)`
 const fromMs = (column: string) => sql.raw(`to_timestamp(${column} / 1000)`)
 
@@ -40,7 +40,7 @@ const state = {
         where newer.session_id = b.session_id and newer.customer_id = b.customer_id
           and newer.status in ('booked', 'checkedIn')
       ) as superseded,
-      case when b.session_id <> all(${sql.placeholder('sessionIds')}::uuid[]) then (
+      case when b.session_id <> all(${unseen('sessionIds', 'uuid[]')}) then (
         select json_build_object('activityName', a.name, 'startsAt', ${epochMs('s.starts_at')})
         from sessions s join activities a on a.id = s.activity_id where s.id = b.session_id
       ) end as "movedTo"

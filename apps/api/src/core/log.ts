@@ -1,11 +1,18 @@
 import { DrizzleQueryError } from 'drizzle-orm'
 import { pino, type DestinationStream, type Logger } from 'pino'
 
-/** JSON lines. Callers pass ids and route patterns, never bodies, links or personal data. */
+/** JSON lines, written in batches. Callers pass ids and route patterns, never bodies, links or personal data. */
 export class Log {
   private readonly logger: Logger
 
-  constructor(level: string, destination: DestinationStream = pino.destination({ sync: false })) {
+  constructor(
+    level: string,
+    destination: DestinationStream = pino.destination({
+      sync: false,
+      minLength: 8192,
+      periodicFlush: 500,
+    }),
+  ) {
     this.logger = pino({ level, base: undefined }, destination)
   }
 

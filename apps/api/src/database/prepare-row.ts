@@ -25,3 +25,10 @@ export const rowsOf = <Row>(query: SQL) =>
 
 /** An instant in milliseconds, for use inside JSON. */
 export const epochMs = (column: string) => sql.raw(`round(date_part('epoch', ${column}) * 1000)`)
+
+/**
+ * A parameter that the planner can't look at. Given the value, it plans each call afresh, which
+ * for these short statements takes longer than running them.
+ */
+export const unseen = (name: string, type: string) =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`

@@ -4,24 +4,14 @@ import {
   type OnModuleDestroy,
   type OnModuleInit,
 } from '@nestjs/common'
-import PgBoss from 'pg-boss'
+import type PgBoss from 'pg-boss'
 import { Housekeeping } from '../core/housekeeping'
 import { Log } from '../core/log'
 import { Database } from '../database/database'
+import { jobOptions, newBoss, QUEUE, startBoss } from './mail-jobs'
 import { Postman, type MailJob } from './postman'
 
-const QUEUE = 'mail'
 const POLL_MS = 15_000
-
-const jobOptions = {
-  // The wait doubles from 10 s. It is the 7 days that end the tries, not their number.
-  retryDelay: 10,
-  retryBackoff: true,
-  retryLimit: 10_000,
-  retentionDays: 7,
-  /** After this, a job that a killed process had taken goes back in the queue. */
-  expireInSeconds: 120,
-}
 
 /**
  * Mail to customers, as pg-boss jobs that commit or roll back with what they announce. It fetches
@@ -41,17 +31,12 @@ export class MailQueue implements OnModuleInit, OnApplicationBootstrap, OnModule
     private readonly postman: Postman,
     housekeeping: Housekeeping,
   ) {
-    this.boss = new PgBoss({
-      db: { executeSql: (text, values) => db.run(text, values) },
-      schedule: false,
-      supervise: false,
-    })
+    this.boss = newBoss(db)
     housekeeping.add(() => this.boss.maintain())
   }
 
-  async onModuleInit(): Promise<void> {
-    await this.boss.start()
-    await this.boss.createQueue(QUEUE)
+  onModuleInit(): Promise<void> {
+    return startBoss(this.boss)
   }
 
   onApplicationBootstrap(): void {

@@ -1,6 +1,7 @@
 import { limits, MINUTE } from '@business-day/shared'
 import { sql, type SQL } from 'drizzle-orm'
 import { daySpan, localDate } from '../core/zones'
+import { unseen } from '../database/prepare-row'
 import type { Actor } from '../http/handle'
 
 // Conditions on `sessions` for prepared statements, each with the function that fills it in.
@@ -12,7 +13,9 @@ export const assignedTo = (userId: SQL | string) =>
 
 export const inBusiness = sql`sessions.business_id = ${placeholder('businessId')}`
 
-export const withinScope = sql<boolean>`(${placeholder('onlyFor')}::uuid is null or ${assignedTo(sql`${placeholder('onlyFor')}`)})`
+const onlyFor = unseen('onlyFor', 'uuid')
+
+export const withinScope = sql<boolean>`(${onlyFor} is null or ${assignedTo(onlyFor)})`
 
 export const scopeValues = ({ businessId, scope, userId }: Actor) => ({
   businessId,
@@ -20,8 +23,8 @@ export const scopeValues = ({ businessId, scope, userId }: Actor) => ({
 })
 
 /** No session is longer than the limit, which bounds the index scan from below. */
-export const overlappingSpan = sql`sessions.starts_at >= ${placeholder('earliestStart')}
-  and sessions.starts_at < ${placeholder('to')} and sessions.ends_at > ${placeholder('from')}`
+export const overlappingSpan = sql`sessions.starts_at >= ${unseen('earliestStart', 'timestamptz')}
+  and sessions.starts_at < ${unseen('to', 'timestamptz')} and sessions.ends_at > ${unseen('from', 'timestamptz')}`
 
 export const spanValues = ({ from, to }: { from: Date; to: Date }) => ({
   from: from.toISOString(),

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common'
 import { and, eq, sql } from 'drizzle-orm'
 import { Database } from '../database/database'
+import { unseen } from '../database/prepare-row'
 import { sessions } from './sessions.tables'
 
 const named = and(
   eq(sessions.businessId, sql.placeholder('businessId')),
-  sql`${sessions.id} = any(${sql.placeholder('ids')}::uuid[])`,
+  sql`${sessions.id} = any(${unseen('ids', 'uuid[]')})`,
 )
 
 /**
