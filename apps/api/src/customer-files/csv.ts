@@ -7,8 +7,9 @@ export interface Row {
   cells: string[]
 }
 
-/** Parsed at a time, so that other calls get a turn. No row can be longer. */
-const SLICE = 64 * 1024
+/** Parsed at a time, so that other calls get a turn. */
+const SLICE = 8 * 1024
+const LONGEST_ROW = 64 * 1024
 const MOST_COLUMNS = 300
 const SPREADSHEET_ROWS = 2 ** 20
 
@@ -65,7 +66,7 @@ export async function* readRows(text: string, delimiter: string): AsyncGenerator
       if (width > 0) yield { number, cells: cells.slice(0, width) }
     }
     unfinished = slice.slice(meta.cursor)
-    if (end < text.length && unfinished.length > SLICE)
+    if (end < text.length && unfinished.length > LONGEST_ROW)
       throw badFile(
         `Row ${number + 1} is too long to be a customer. Look there for an unclosed " mark.`,
       )

@@ -16,7 +16,7 @@ import { planImport } from './plan'
 const SAMPLE = 5
 
 /** Small, because a check-in waits behind each batch for the embedded database's one connection. */
-const BATCH = 100
+const BATCH = 50
 
 /** From this many on, the planner's picture of the table is too old for a fast search. */
 const WORTH_ANALYSING = 1000

@@ -20,6 +20,12 @@ const literally = (text: string) => text.replace(/[\\%_]/g, '\\$&')
 const INDEXED_LENGTH = 3
 const MOST_INDEXED_WORDS = 3
 
+/** Enough customers to fill a page for a word that one in twenty-five has. */
+const NEARBY = 650
+
+/** Most of a phone number or an e-mail is never a common word. */
+const ONE_PERSONS = /\d{7}|.@/
+
 const NO_ID = '00000000-0000-0000-0000-000000000000'
 const PAST_ANY_LETTER = '\u{10ffff}'
 
@@ -47,6 +53,7 @@ export class CustomerSearch {
       startsBefore,
       elsewhereAfter: amongStarters ? '' : last,
       afterId: last ? cursor : NO_ID,
+      nearby: words.some((word) => ONE_PERSONS.test(word)) ? 0 : NEARBY,
       patterns: words.map(anywhere),
       ...Object.fromEntries(indexed.map((word, n) => [`word${n}`, anywhere(word)])),
     })

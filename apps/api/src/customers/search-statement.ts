@@ -1,12 +1,10 @@
-import { sql } from 'drizzle-orm'
+import { sql, type SQL } from 'drizzle-orm'
 import type { Database } from '../database/database'
 
 export const SEARCH_PAGE = 25
 
-/** Enough to fill a page for a word that one customer in forty has. */
-const NEARBY = 1000
-
-const given = sql.placeholder
+/** Hidden from the planner in a subquery, so that it makes one plan and keeps it for every search. */
+const given = (name: string, type = 'text') => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`
 
 /**
  * A page of matches and one more, in three steps. Each runs only if those before it left the page
@@ -17,38 +15,41 @@ const given = sql.placeholder
  * 3. the remaining matches, through the trigram index, which is quick for a rare word.
  *
  * The planner can't tell 2 from 3 reliably, so `|| ''` keeps step 3 off the index by name. With no
- * word long enough for trigrams, that index is all there is.
+ * word long enough for trigrams, that index is all there is. Step 1's null limit is no limit, but
+ * makes the planner read in order and stop early.
  */
 export function prepareSearch({ orm }: Database, indexedWords: number) {
-  const limit = sql.raw(`limit ${SEARCH_PAGE + 1}`)
-  const theBusiness = sql`from customers where business_id = ${given('businessId')} and deleted_at is null`
-  const hasAllWords = sql`search_text like all(${given('patterns')}::text[])`
-  const elsewhere = sql`${hasAllWords} and not starts_with(search_text, ${given('first')})`
-  const sortKey = sql.raw(indexedWords > 0 ? `search_text || '', id` : 'search_text, id')
-  const trigrams = Array.from(
-    { length: indexedWords },
-    (_, n) => sql` and search_text like ${given(`word${n}`)}`,
-  )
+  const page = sql.raw(`limit ${SEARCH_PAGE + 1}`)
   const columns = sql`id, name, email, phone`
+  const first = given('first')
+  const afterId = given('afterId', 'uuid')
+  const inBusiness = sql`from customers where business_id = ${given('businessId', 'uuid')} and deleted_at is null`
+  const byName = (after: SQL, condition: SQL) => sql`
+    select ${columns}, search_text ${inBusiness} and (search_text, id) > (${after}, ${afterId}) and ${condition}
+    order by search_text, id`
+  const hasAllWords = sql.join(
+    [
+      ...Array.from({ length: indexedWords }, (_, n) => sql`search_text like ${given(`word${n}`)}`),
+      sql`search_text like all(${given('patterns', 'text[]')}::text[])`,
+    ],
+    sql` and `,
+  )
+  const searching = sql`${first} <> ''`
+  const elsewhere = sql`${hasAllWords} and not starts_with(search_text, ${first})`
+  const sortKey = sql.raw(indexedWords > 0 ? `search_text || '', id` : 'search_text, id')
   const steps = sql`(
     with nearby as materialized (
-      select ${columns} from (
-        select ${columns}, search_text ${theBusiness}
-          and (search_text, id) > (${given('elsewhereAfter')}, ${given('afterId')})
-        order by search_text, id limit ${sql.raw(String(NEARBY))}
-      ) walked where ${elsewhere} ${limit}
+      select ${columns} from (${byName(given('elsewhereAfter'), searching)} limit ${given('nearby', 'int')}) walked
+      where ${elsewhere} ${page}
     )
-    (select ${columns} ${theBusiness}
-       and (search_text, id) > (${given('startsAfter')}, ${given('afterId')})
-       and search_text < ${given('startsBefore')} and ${hasAllWords}
-     order by search_text, id ${limit})
-    union all (select ${columns} from nearby where ${given('first')} <> '')
+    (select ${columns} from (${byName(given('startsAfter'), sql`search_text < ${given('startsBefore')}`)} limit (select null::int)) starting
+     where ${hasAllWords} ${page})
+    union all (select ${columns} from nearby)
     union all
-    (select ${columns} ${theBusiness} ${sql.join(trigrams)}
-       and ${given('first')} <> '' and ${elsewhere} and id not in (select id from nearby)
-       and (${sortKey}) > (${given('elsewhereAfter')}, ${given('afterId')})
-     order by ${sortKey} ${limit})
-    ${limit}
+    (select ${columns} ${inBusiness} and ${searching} and ${elsewhere} and id not in (select id from nearby)
+       and (${sortKey}) > (${given('elsewhereAfter')}, ${afterId})
+     order by ${sortKey} ${page})
+    ${page}
   ) matches`
   return orm
     .select({
