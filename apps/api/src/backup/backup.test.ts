@@ -1,31 +1,16 @@
-import { spawnSync } from 'node:child_process'
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { gunzipSync } from 'node:zlib'
 import sharp from 'sharp'
 import { beforeAll, expect, onTestFinished, test } from 'vitest'
+import { newTarget, rowsIn, run } from '../../test/backups'
 import { caller, openStudio } from '../../test/callers'
-import { newPostgresDatabase, onPostgres } from '../../test/databases'
-import { builtCli, newDataDir, startServer } from '../../test/server-process'
+import { onPostgres } from '../../test/databases'
+import { newDataDir, startServer } from '../../test/server-process'
 
 const folder = newDataDir()
 const backup = join(folder, 'studio.backup')
 const source = { DATA_DIR: newDataDir() }
 const awkward = 'Zoë \u2028 "quotes" \\ \t 🧘'
-
-const run = (env, ...args) =>
-  spawnSync(process.execPath, [builtCli, ...args], { env, encoding: 'utf8' })
-const newTarget = async () => ({
-  DATA_DIR: newDataDir(),
-  ...(onPostgres && { DATABASE_URL: await newPostgresDatabase() }),
-})
-const rowsIn = (file) =>
-  gunzipSync(readFileSync(file))
-    .toString()
-    .split('\n')
-    .slice(1, -1)
-    .flatMap((line) => JSON.parse(line).rows.map((row) => JSON.stringify(row)))
-    .sort()
 
 let studio
 let session

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common'
 import { and, eq } from 'drizzle-orm'
+import { BookingStore } from '../bookings/booking-store'
 import { bookings } from '../bookings/bookings.tables'
 import { Database } from '../database/database'
 import { holdCustomer } from '../products/hold-customer'
@@ -12,18 +13,20 @@ export class CustomerRosters {
   constructor(
     private readonly db: Database,
     private readonly locks: SessionLocks,
+    private readonly store: BookingStore,
   ) {}
 
   /** Holds the customer while `change` runs, and gives every roster they are on a new version. */
   changing<T>(businessId: string, customerId: string, change: () => Promise<T>): Promise<T> {
     return this.db.transaction(async () => {
-      const sessionIds = await this.sessionsOf(businessId, customerId)
-      await this.locks.lock(businessId, sessionIds)
-      await holdCustomer(this.db, businessId, customerId)
+      const sessionIds = await this.store.lockSessionsOf(
+        businessId,
+        () => this.sessionsOf(businessId, customerId),
+        (ids) => ids,
+        () => holdCustomer(this.db, businessId, customerId),
+      )
       const result = await change()
-      // Read again, for a booking that was made while this waited for the customer.
-      const since = await this.sessionsOf(businessId, customerId)
-      await this.locks.changed(businessId, [...sessionIds, ...since])
+      await this.locks.changed(businessId, sessionIds)
       return result
     })
   }

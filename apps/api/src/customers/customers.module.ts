@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common'
+import { BookingsModule } from '../bookings/bookings.module'
 import { FormsModule } from '../forms/forms.module'
 import { PaymentsModule } from '../payments/payments.module'
 import { ProductsModule } from '../products/products.module'
@@ -11,7 +12,7 @@ import { CustomersService } from './customers.service'
 import { Visits } from './visits'
 
 @Module({
-  imports: [FormsModule, PaymentsModule, ProductsModule, SessionsModule],
+  imports: [BookingsModule, FormsModule, PaymentsModule, ProductsModule, SessionsModule],
   controllers: [CustomersController],
   providers: [CustomersService, CustomerDetails, CustomerRosters, CustomerSearch, Visits],
   exports: [CustomersService],

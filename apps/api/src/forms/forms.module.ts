@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common'
+import { BookingsModule } from '../bookings/bookings.module'
 import { CustomerRosters } from '../customers/customer-rosters'
 import { SessionsModule } from '../sessions/sessions.module'
 import { FormSending } from './form-sending'
@@ -7,7 +8,7 @@ import { FormsController } from './forms.controller'
 import { FormsService } from './forms.service'
 
 @Module({
-  imports: [SessionsModule],
+  imports: [BookingsModule, SessionsModule],
   controllers: [FormsController],
   providers: [FormsService, FormSending, FormTemplates, CustomerRosters],
   exports: [FormsService],
