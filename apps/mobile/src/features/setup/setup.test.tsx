@@ -84,8 +84,8 @@ describe('issues', () => {
   })
 
   test('a report isn’t sent without a photo that is still loading', async () => {
-    Picker.launchImageLibraryAsync.mockReturnValue(
-      new Promise((resolve) => setTimeout(resolve, 5000, picked([800, 600]))),
+    Picker.launchImageLibraryAsync.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 5000, picked([800, 600]))),
     )
     const priya = await launchAs('priya', '/issues/new')
     await type('Title', 'Cracked mirror')
