@@ -45,13 +45,14 @@ export function SessionCard({ session, now, onPress, current, owner }: Props) {
     clock,
     length,
     place,
-    live && `${taken} (booked)${arrivals}`,
+    live && `${taken}${arrivals}`,
     standing.label,
     owner?.label,
   ]
   return (
     <Tappable
       aria-label={spoken.filter(Boolean).join(', ')}
+      accessibilityHint={live ? `${booked} of ${capacity} places are booked` : undefined}
       onPress={onPress}
       style={[styles.card, current && styles.current]}
     >

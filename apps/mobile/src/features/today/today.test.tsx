@@ -7,7 +7,7 @@ import { launchAs, pass, press, standIn, type } from '../../../test/app'
 
 const cards = () =>
   screen
-    .queryAllByRole('button', { name: /\(booked\)/ })
+    .queryAllByRole('button', { name: /, \d+ min, / })
     .map(({ props }) => props.accessibilityLabel.split(', ').slice(0, 2).join(' '))
 const tile = (label) =>
   Number(screen.getByLabelText(new RegExp(`^${label}: `)).props['aria-label'].split(': ')[1])
