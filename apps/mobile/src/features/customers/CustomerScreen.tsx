@@ -1,4 +1,10 @@
-import { formatDate, formatMoney, routes, type CustomerDetail } from '@business-day/shared'
+import {
+  formatDate,
+  formatMoney,
+  routes,
+  type CustomerDetail,
+  TEST_PAYMENT_LABEL,
+} from '@business-day/shared'
 import { useQueryClient } from '@tanstack/react-query'
 import { openURL } from 'expo-linking'
 import { router, useLocalSearchParams } from 'expo-router'
@@ -102,7 +108,7 @@ function FormsAndPayments({ customer: { forms, payments } }: Props) {
             detail={[
               payment.description,
               formatDate(payment.createdAt),
-              payment.test && 'Test payment: no money moves',
+              payment.test && TEST_PAYMENT_LABEL,
             ]
               .filter(Boolean)
               .join(' · ')}

@@ -1,6 +1,5 @@
 import { routes, type FormTemplate } from '@business-day/shared'
 import { router } from 'expo-router'
-import { useMembership } from '@/api/account'
 import { useRead } from '@/api/hooks'
 import { Button } from '@/components/Button'
 import { ListCard } from '@/components/Card'
@@ -12,21 +11,18 @@ const whenSent = ({ active, required }: FormTemplate) =>
   !active ? 'Archived' : required ? 'Required: sent with a first booking' : 'Sent when staff choose'
 
 export function FormTemplatesScreen() {
-  const editable = useMembership().may('setup')
   const read = useRead(routes.listFormTemplates, {})
   return (
     <Screen
       title="Forms"
       onRefresh={read.refetch}
       footer={
-        editable && (
-          <Button
-            grow
-            icon="add"
-            label="Add a form"
-            onPress={() => router.push('/setup/forms/new')}
-          />
-        )
+        <Button
+          grow
+          icon="add"
+          label="Add a form"
+          onPress={() => router.push('/setup/forms/new')}
+        />
       }
     >
       <Loaded read={read}>
@@ -45,9 +41,7 @@ export function FormTemplatesScreen() {
                     key={template.id}
                     title={template.title}
                     detail={whenSent(template)}
-                    onPress={
-                      editable ? () => router.push(`/setup/forms/${template.id}`) : undefined
-                    }
+                    onPress={() => router.push(`/setup/forms/${template.id}`)}
                   />
                 ))}
               </ListCard>
