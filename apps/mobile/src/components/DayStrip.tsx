@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native'
 import { radius, spacing, themedStyles } from '@/theme'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { useNarrow } from './useCramped'
 
 export interface StripDay {
   date: string
@@ -23,6 +24,7 @@ const MOST_DOTS = 3
 /** One day among a run of them. It scrolls sideways when they don't all fit a thumb. */
 export function DayStrip({ days, value, onChange }: Props) {
   const styles = useStyles()
+  const narrow = useNarrow()
   return (
     <ScrollView
       horizontal
@@ -30,7 +32,7 @@ export function DayStrip({ days, value, onChange }: Props) {
       aria-label="Day"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
-      contentContainerStyle={styles.days}
+      contentContainerStyle={[styles.days, narrow && styles.tight]}
     >
       {days.map(({ date, dots = [], summary }) => {
         const selected = date === value
@@ -68,6 +70,8 @@ export function DayStrip({ days, value, onChange }: Props) {
 const useStyles = themedStyles((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   days: { flexGrow: 1, gap: 5 },
+  // Lets the seventh day show at the edge, so that the strip is seen to scroll.
+  tight: { gap: 1 },
   day: {
     flexGrow: 1,
     alignItems: 'center',

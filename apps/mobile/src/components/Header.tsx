@@ -7,6 +7,7 @@ import { column, radius, spacing, themedStyles, useColors } from '@/theme'
 import { IconButton } from './Button'
 import { Stack } from './Stack'
 import { Text } from './Text'
+import { useCramped } from './useCramped'
 
 export interface HeaderProps {
   title: string
@@ -22,6 +23,7 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 
 export function Header({ title, subtitle, back = true, actions, tiles }: HeaderProps) {
   const styles = useStyles()
+  const cramped = useCramped()
   const { top } = useSafeAreaInsets()
   return (
     <LinearGradient
@@ -36,7 +38,7 @@ export function Header({ title, subtitle, back = true, actions, tiles }: HeaderP
           <Stack grow gap="none">
             <Text
               role="heading"
-              variant="title"
+              variant={cramped ? 'heading' : 'title'}
               color="onBrand"
               numberOfLines={2}
               maxFontSizeMultiplier={1.5}
@@ -54,16 +56,21 @@ export function Header({ title, subtitle, back = true, actions, tiles }: HeaderP
           {actions}
         </Stack>
         {tiles && (
-          <View style={styles.tiles}>
+          <View style={[styles.tiles, cramped && styles.inline]}>
             {tiles.map(({ label, value }) => (
               <View
                 key={label}
                 accessible
                 role="group"
                 aria-label={`${label}: ${value}`}
-                style={styles.tile}
+                style={cramped ? styles.figure : styles.tile}
               >
-                <Text variant="title" color="onBrand" figures maxFontSizeMultiplier={1.3}>
+                <Text
+                  variant={cramped ? 'label' : 'title'}
+                  color="onBrand"
+                  figures
+                  maxFontSizeMultiplier={1.3}
+                >
                   {value}
                 </Text>
                 <Text variant="small" color="onBrand" maxFontSizeMultiplier={1.3}>
@@ -86,6 +93,9 @@ const useStyles = themedStyles((colors) => ({
   },
   inner: { ...column, paddingHorizontal: spacing.lg },
   tiles: { flexDirection: 'row', gap: spacing.sm },
+  // With large text, tiles would leave no room for the list under them.
+  inline: { flexWrap: 'wrap', rowGap: 0, columnGap: spacing.md },
+  figure: { flexDirection: 'row', gap: spacing.xs },
   tile: {
     flex: 1,
     paddingHorizontal: spacing.md,

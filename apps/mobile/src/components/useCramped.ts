@@ -7,3 +7,8 @@ export function useCramped(): boolean {
   const { width, fontScale } = useWindowDimensions()
   return width / fontScale < ROOMY_FROM
 }
+
+const USUAL_FROM = 360
+
+/** Whether this is one of the smallest phones, where decoration has to give way to words. */
+export const useNarrow = () => useWindowDimensions().width < USUAL_FROM

@@ -4,16 +4,17 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Button, IconButton } from '@/components/Button'
-import { Icon } from '@/components/Icon'
+
 import { Pill } from '@/components/Pill'
 import { Stack } from '@/components/Stack'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
-import { useCramped } from '@/components/useCramped'
+import { useCramped, useNarrow } from '@/components/useCramped'
 import { StatusPill } from '@/features/bookings/StatusPill'
 import type { ShownRow } from '@/offline'
 import { spacing } from '@/theme'
-import { flagsOf, type Flag } from './flags'
+import { FlagLines } from './FlagLines'
+import { flagsOf, isWarning, type Flag } from './flags'
 
 /** `moved` marks a booking that left for another session while its row was on screen. */
 export type Person = ShownRow & { moved?: boolean }
@@ -35,41 +36,22 @@ interface Props {
   onOpen: (sessionId: string, bookingId: string) => void
 }
 
-function FlagLine({ flags }: { flags: Flag[] }) {
-  const joined = (tone: Flag['tone']) =>
-    flags.flatMap((flag) => (flag.tone === tone ? flag.label : [])).join(' · ')
-  const [warnings, facts] = [joined('warning'), joined('quiet')]
-  return (
-    <Stack row gap="xs">
-      {warnings ? <Icon name="alert-circle" size={14} color="warning" /> : null}
-      <Text
-        variant="small"
-        color="quiet"
-        numberOfLines={useCramped() ? 4 : 1}
-        style={styles.shrink}
-      >
-        {warnings ? (
-          <Text variant="label" color="warning">
-            {warnings}
-          </Text>
-        ) : null}
-        {warnings && facts ? ` · ${facts}` : facts}
-      </Text>
-    </Stack>
-  )
-}
-
 function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen }: Props) {
   const cramped = useCramped()
+  const narrow = useNarrow()
   const { name, bookingId } = person
   const all = flagsOf(person, currency)
   const flags: Flag[] = person.waitingToSend
-    ? [...all.filter(({ tone }) => tone === 'warning'), { label: 'Waiting to send', tone: 'quiet' }]
+    ? [...all.filter(isWarning), { label: 'Waiting to send', tone: 'quiet' }]
     : all
+  // It is settled by the booking alone, so that checking in never changes the row's height.
+  const split =
+    all.some(isWarning) &&
+    (person.firstVisit || person.note !== '' || all.filter(isWarning).length > 1)
   const open = () => onOpen(sessionId, bookingId)
   return (
     <View role="group" aria-label={name} style={[styles.row, cramped && styles.stacked]}>
-      {!cramped && <Avatar name={name} />}
+      {!cramped && !narrow && <Avatar name={name} />}
       <Tappable
         aria-label={[name, where, ...flags.map(({ label }) => label)].filter(Boolean).join(', ')}
         disabled={person.moved}
@@ -80,27 +62,33 @@ function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen
           {name}
         </Text>
         {where ? <Text variant="small">{where}</Text> : null}
-        <FlagLine flags={flags} />
+        <FlagLines flags={flags} split={split} />
       </Tappable>
-      {canCheckIn ? (
-        <Button
-          label="Check in"
-          aria-label={`Check in ${name}`}
-          kind="outline"
-          onPress={() => onCheckIn(sessionId, bookingId)}
-        />
-      ) : (
-        <Stack row gap="none" style={styles.status}>
-          {person.moved ? <Pill label="Moved" icon="arrow-forward" /> : <StatusPill {...person} />}
-          <IconButton
-            label={`More for ${name}`}
-            icon="ellipsis-vertical"
-            disabled={person.moved}
-            onPress={open}
-            style={styles.more}
+      <View style={!cramped && styles.action}>
+        {canCheckIn ? (
+          <Button
+            label="Check in"
+            aria-label={`Check in ${name}`}
+            kind="outline"
+            onPress={() => onCheckIn(sessionId, bookingId)}
           />
-        </Stack>
-      )}
+        ) : (
+          <Stack row gap="none" style={styles.status}>
+            {person.moved ? (
+              <Pill label="Moved" icon="arrow-forward" />
+            ) : (
+              <StatusPill {...person} />
+            )}
+            <IconButton
+              label={`More for ${name}`}
+              icon="ellipsis-vertical"
+              disabled={person.moved}
+              onPress={open}
+              style={styles.more}
+            />
+          </Stack>
+        )}
+      </View>
     </View>
   )
 }
@@ -114,12 +102,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 62,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   who: { justifyContent: 'center' },
   grow: { flex: 1, marginLeft: 2 },
-  shrink: { flexShrink: 1 },
+  // As wide before a tap as after, so the name wraps the same way.
+  action: { minWidth: 124, alignItems: 'flex-end' },
   status: { justifyContent: 'space-between' },
   more: { marginRight: -spacing.md },
 })

@@ -1,7 +1,7 @@
 import { matchesSearch, type BookingStatus } from '@business-day/shared'
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useMembership } from '@/api/account'
 import { IconButton } from '@/components/Button'
 import { Divider } from '@/components/Card'
@@ -74,7 +74,9 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
               onChangeText={setQuery}
             />
           ) : (
-            <Chips label="Show" options={options} value={filter} onChange={setFilter} />
+            <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+              <Chips label="Show" options={options} value={filter} onChange={setFilter} />
+            </ScrollView>
           )}
         </Stack>
         <IconButton
@@ -128,7 +130,7 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
 }
 
 const useStyles = themedStyles((colors) => ({
-  tools: { marginTop: -spacing.xs },
+  tools: { marginTop: -spacing.xs, marginBottom: 2 },
   search: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
   // Room to scroll the last row clear of the snackbar.
   list: { paddingBottom: 64 },

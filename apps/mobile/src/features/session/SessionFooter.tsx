@@ -16,7 +16,7 @@ export function SessionFooter({ session, now, onAdd, onWaitingList }: Props) {
   const mayBook = useMembership().may('book')
   const unbookable = whyUnbookable(session, now)
   const offersWaitingList = mayBook && (unbookable?.code === 'full' || session.waiting > 0)
-  const fit = offersWaitingList && styles.third
+  const fit = [styles.button, offersWaitingList && styles.third]
   return (
     <>
       {mayBook && (
@@ -52,5 +52,6 @@ export function SessionFooter({ session, now, onAdd, onWaitingList }: Props) {
 }
 
 const styles = StyleSheet.create({
-  third: { flexBasis: 'auto', gap: spacing.xs, paddingHorizontal: 10 },
+  button: { gap: 6, paddingHorizontal: spacing.sm },
+  third: { flexBasis: 'auto' },
 })

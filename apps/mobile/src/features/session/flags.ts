@@ -6,6 +6,8 @@ export interface Flag {
   tone: 'warning' | 'quiet'
 }
 
+export const isWarning = ({ tone }: Flag) => tone === 'warning'
+
 function howPaid({ paidWith, productKind, creditsLeft, toPayMinor }: RosterRow) {
   if (paidWith === 'free') return 'Free'
   if (paidWith === 'payment') return toPayMinor > 0 ? undefined : 'Paid'
@@ -29,6 +31,6 @@ export function flagsOf(row: RosterRow, currency: string): Flag[] {
       row.toPayMinor > 0 && `To pay ${formatMoney(row.toPayMinor, currency)}`,
       unsigned(row.unsignedForms),
     ),
-    ...flags('quiet', row.firstVisit && 'First visit', howPaid(row), row.note && `“${row.note}”`),
+    ...flags('quiet', row.firstVisit && 'First visit', row.note && `“${row.note}”`, howPaid(row)),
   ]
 }
