@@ -427,6 +427,7 @@ CREATE INDEX "bookings_entitlement_id_index" ON "bookings" USING btree ("entitle
 CREATE UNIQUE INDEX "bookings_one_live" ON "bookings" USING btree ("session_id","customer_id") WHERE "bookings"."status" in ('booked', 'checkedIn');--> statement-breakpoint
 CREATE INDEX "check_in_events_booking_id_index" ON "check_in_events" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "check_in_events_open_refusals" ON "check_in_events" USING btree ("business_id") WHERE "check_in_events"."outcome" = 'refused' and "check_in_events"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "cover_requests_session_id_index" ON "cover_requests" USING btree ("session_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cover_requests_one_open" ON "cover_requests" USING btree ("business_id","session_id","from_user_id") WHERE "cover_requests"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "customers_business_id_email_index" ON "customers" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "customers_business_id_phone_index" ON "customers" USING btree ("business_id","phone");--> statement-breakpoint
@@ -439,6 +440,8 @@ CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btr
 CREATE INDEX "issues_business_id_status_index" ON "issues" USING btree ("business_id","status");--> statement-breakpoint
 CREATE INDEX "customer_links_customer_id_index" ON "customer_links" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notifications_session_id_index" ON "notifications" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "notifications_payment_request_id_index" ON "notifications" USING btree ("payment_request_id");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "payment_requests_customer_id_index" ON "payment_requests" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "payment_requests_booking_id_index" ON "payment_requests" USING btree ("booking_id");--> statement-breakpoint

@@ -103,7 +103,7 @@ export async function restore(
   const db = await open(folder).finally(() => rm(folder, { recursive: true }))
   const boss = newBoss(db)
   try {
-    await startBoss(boss)
+    await startBoss(db, boss)
     await db.transaction(() => load(db, boss, path, first.data.migrations))
   } finally {
     await db.engine.close()

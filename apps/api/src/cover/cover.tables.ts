@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { boolean, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { index, boolean, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { tenantColumns } from '../businesses/businesses.tables'
 import { instant, pointsAt } from '../database/columns'
 import { sessions } from '../sessions/sessions.tables'
@@ -21,6 +21,7 @@ export const coverRequests = pgTable(
     pointsAt(t.businessId, t.sessionId, sessions),
     pointsAtMember(t.businessId, t.fromUserId),
     pointsAtMember(t.businessId, t.toUserId),
+    index().on(t.sessionId),
     uniqueIndex('cover_requests_one_open')
       .on(t.businessId, t.sessionId, t.fromUserId)
       .where(sql`${t.status} = 'open'`),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { DAY, HOUR } from '@business-day/shared'
 import { expect, test } from 'vitest'
 import { useApi } from '../../test/api'
+import { tablesHolding } from '../../test/traces'
 import { FormsService } from '../forms/forms.service'
 
 const api = useApi()
@@ -65,18 +66,6 @@ test('the detail has credits and upcoming visits, and past ones come in pages, l
   expect(second.next).toBeUndefined()
 })
 
-async function tablesHolding(pattern) {
-  const tables = await api.sql(
-    `select format('%I.%I', table_schema, table_name) as name from information_schema.tables
-     where table_type = 'BASE TABLE' and table_schema not in ('pg_catalog', 'information_schema')`,
-  )
-  const holding = []
-  for (const { name } of tables)
-    if ((await api.sql(`select 1 from ${name} t where t::text ~* $1`, [pattern])).length > 0)
-      holding.push(name)
-  return holding
-}
-
 test('deleting leaves no trace in any table, frees upcoming places and keeps past counts', async () => {
   const { owner, business, addSession, book, sell } = await api.openStudio()
   const details = {
@@ -116,15 +105,15 @@ test('deleting leaves no trace in any table, frees upcoming places and keeps pas
   })
   api.clock.advance(DAY)
   const before = await owner.get(`/sessions/${past.id}`)
-  const traces = 'z.nobie|quarrelsome|zq\\.private|7400 ?987123|hayfever'
-  expect(await tablesHolding(traces)).toEqual(
+  const traces = ['nobie', 'quarrelsome', 'zq.private', '7400987123', '7400 987123', 'hayfever']
+  expect(await tablesHolding(api, traces)).toEqual(
     expect.arrayContaining(['public.customers', 'public.form_requests']),
   )
 
   await owner.delete(`/customers/${customerId}`)
 
-  expect(await tablesHolding(traces)).toEqual([])
-  expect(api.logLines.join()).not.toMatch(new RegExp(traces, 'i'))
+  expect(await tablesHolding(api, traces)).toEqual([])
+  expect(api.logLines.join()).not.toMatch(new RegExp(traces.join('|'), 'i'))
   const after = await owner.get(`/sessions/${past.id}`)
   expect(after).toMatchObject({
     arrived: 1,

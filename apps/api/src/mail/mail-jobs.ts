@@ -22,9 +22,13 @@ export const newBoss = (db: Database) =>
   })
 
 /** Makes pg-boss's tables if they aren't there. Call it outside a transaction. */
-export async function startBoss(boss: PgBoss): Promise<void> {
+export async function startBoss(db: Database, boss: PgBoss): Promise<void> {
   await boss.start()
-  await boss.createQueue(QUEUE)
+  await db.transaction(async () => {
+    // Two processes that make the queue together deadlock.
+    await db.run(`select pg_advisory_xact_lock(hashtext('business-day mail queue'))`)
+    await boss.createQueue(QUEUE)
+  })
 }
 
 export async function unsentMail(db: Database): Promise<unknown[]> {

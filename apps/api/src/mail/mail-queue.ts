@@ -36,7 +36,7 @@ export class MailQueue implements OnModuleInit, OnApplicationBootstrap, OnModule
   }
 
   onModuleInit(): Promise<void> {
-    return startBoss(this.boss)
+    return startBoss(this.db, this.boss)
   }
 
   onApplicationBootstrap(): void {

@@ -24,5 +24,7 @@ export const notifications = pgTable(
     pointsAt(t.businessId, t.sessionId, sessions),
     pointsAt(t.businessId, t.paymentRequestId, paymentRequests),
     index().on(t.userId, t.createdAt),
+    index().on(t.sessionId),
+    index().on(t.paymentRequestId),
   ],
 )

@@ -1,9 +1,10 @@
 import type { SessionSummary } from '@business-day/shared'
-import { sql, type SQL } from 'drizzle-orm'
+import { or, sql, type SQL } from 'drizzle-orm'
 import { isOpenRefusal } from '../check-ins/check-ins.tables'
+import { conflictsOf } from '../cover/conflicts'
 import { epochMs, rowsOf } from '../database/prepare-row'
 import { blockedBy } from '../sessions/blocked-by'
-import { assignedTo, inBusiness, withinScope } from '../sessions/session-filters'
+import { inBusiness, withinScope } from '../sessions/session-filters'
 
 export const ITEMS_SHOWN = 10
 
@@ -49,7 +50,7 @@ export const needQueries = {
     ) e`),
   cover: sessionsWhere(sql`ends_at > ${now}
     and id in (select session_id from cover_requests where business_id = ${businessId} and status = 'open')
-    and (${may('maySchedule')} or not ${assignedTo(userId)})`),
+    and (${may('maySchedule')} or not ${or(...Object.values(conflictsOf(userId)))})`),
   short: sessionsWhere(sql`starts_at > ${now} and starts_at <= ${sql.placeholder('noticeEnds')}
     and booked < minimum and ${withinScope}`),
   waiting: sessionsWhere(sql`${may('mayBook')} and waiting > 0 and ends_at > ${now}
