@@ -1,7 +1,8 @@
-import { execFileSync } from 'node:child_process'
+import { execFile, execFileSync } from 'node:child_process'
 import { chownSync, mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { promisify } from 'node:util'
 import { freePort } from './free-port'
 
 const output = (command: string, ...args: string[]) =>
@@ -17,13 +18,14 @@ export async function startPostgres() {
       ? { uid: Number(output('id', '-u', 'postgres')), gid: Number(output('id', '-g', 'postgres')) }
       : undefined
   if (account) chownSync(directory, account.uid, account.gid)
+  const options = { ...account, cwd: directory }
   const run = (program: string, ...args: string[]) =>
     void execFileSync(join(bin, program), ['-D', directory, ...args], {
-      ...account,
-      cwd: directory,
+      ...options,
       stdio: ['ignore', 'ignore', 'inherit'],
     })
-  const control = (...args: string[]) => run('pg_ctl', '-w', '-l', join(directory, 'log'), ...args)
+  const waitAndLog = ['-w', '-l', join(directory, 'log')]
+  const control = (...args: string[]) => run('pg_ctl', ...waitAndLog, ...args)
 
   const port = await freePort()
   run(
@@ -37,7 +39,13 @@ export async function startPostgres() {
   control('-o', `-p ${port} -h 127.0.0.1 -k ${directory}`, 'start')
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    restart: (mode: 'fast' | 'immediate') => control('-m', mode, 'restart'),
+    /** It doesn't block, so the caller's load carries on through the outage. */
+    restart: (mode: 'fast' | 'immediate') =>
+      promisify(execFile)(
+        join(bin, 'pg_ctl'),
+        ['-D', directory, ...waitAndLog, '-m', mode, 'restart'],
+        options,
+      ),
     stop() {
       control('-m', 'immediate', 'stop')
       rmSync(directory, { recursive: true })
