@@ -1,13 +1,15 @@
 import { Stack } from 'expo-router'
 import { openMembership, useAccount } from '@/api/account'
+import { useStackOptions } from './useStackOptions'
 
 /** A screen whose guard fails gives way to the first one that is allowed. */
 export function RootNavigator() {
+  const options = useStackOptions()
   const signedIn = useAccount(({ token }) => token !== undefined)
   const named = useAccount(({ me }) => Boolean(me?.user.displayName))
   const inBusiness = useAccount((account) => openMembership(account) !== undefined)
   return (
-    <Stack screenOptions={{ headerShown: false, title: 'Business Day' }}>
+    <Stack screenOptions={options}>
       <Stack.Protected guard={named && inBusiness}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="(screens)" />

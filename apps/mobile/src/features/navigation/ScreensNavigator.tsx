@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router'
 import { openMembership, useAccount } from '@/api/account'
+import { useStackOptions } from './useStackOptions'
 
 export function ScreensNavigator() {
+  const options = useStackOptions()
   const inBusiness = useAccount((account) => openMembership(account) !== undefined)
-  return inBusiness ? <Stack screenOptions={{ headerShown: false, title: 'Business Day' }} /> : null
+  return inBusiness ? <Stack screenOptions={options} /> : null
 }
