@@ -1,4 +1,11 @@
-import { amountOwed, fold, holdsPlace, paymentOptions, selfServiceLimits, type SessionSummary } from '@business-day/shared'
+import {
+  amountOwed,
+  fold,
+  holdsPlace,
+  paymentOptions,
+  selfServiceLimits,
+  type SessionSummary,
+} from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
 import { and, eq, gt, isNull, sql } from 'drizzle-orm'
 import { BookingStore } from '../bookings/booking-store'
@@ -50,13 +57,19 @@ export class SelfBooking {
     const { businessId } = tenant
     const bookingId = await this.db.transaction(async () => {
       // One at a time for an address, so that its limits hold and a double tap adds nobody twice.
-      await this.db.orm.execute(sql`select pg_advisory_xact_lock(hashtext(${businessId}), hashtext(${email}))`)
+      await this.db.orm.execute(
+        sql`select pg_advisory_xact_lock(hashtext(${businessId}), hashtext(${email}))`,
+      )
       const customerId = await this.identify(tenant, email, who)
       const held = await this.placeHeld(tenant, sessionId, customerId)
       if (held) return held.id
       const entitlementId = 'entitlementId' in who && who.entitlementId
       const payment = entitlementId ? { entitlementId } : { paidWith: 'payment' as const }
-      const booking = await this.bookings.book(tenant, { sessionId, customerId, ...payment }, 'customer')
+      const booking = await this.bookings.book(
+        tenant,
+        { sessionId, customerId, ...payment },
+        'customer',
+      )
       if (booking.toPayMinor > 0) await this.checkUnpaid(tenant, email)
       return booking.id
     })
@@ -85,7 +98,10 @@ export class SelfBooking {
     if (known) return known.id
     if (!('name' in who)) throw notFound('person')
     if (people.length >= selfServiceLimits.people)
-      throw refused('tooManyPeople', `An e-mail address can book for ${selfServiceLimits.people} people at most. Ask us to add another.`)
+      throw refused(
+        'tooManyPeople',
+        `An e-mail address can book for ${selfServiceLimits.people} people at most. Ask us to add another.`,
+      )
     return (await this.customers.create(tenant, { name: who.name, email })).id
   }
 
@@ -99,6 +115,9 @@ export class SelfBooking {
       .where(and(atAddress(tenant, email), gt(sessions.endsAt, this.clock.date())))
     const { unpaidBookings } = selfServiceLimits
     if (upcoming.filter(({ booking }) => amountOwed(booking) > 0).length > unpaidBookings)
-      throw refused('tooManyUnpaid', `You have ${unpaidBookings} unpaid bookings coming up. Pay for one or cancel one, then book again.`)
+      throw refused(
+        'tooManyUnpaid',
+        `You have ${unpaidBookings} unpaid bookings coming up. Pay for one or cancel one, then book again.`,
+      )
   }
 }

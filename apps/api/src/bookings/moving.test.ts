@@ -106,12 +106,10 @@ describe('giving a place to somebody whose check-in was refused', () => {
     const rebook = () => {
       api.clock.set(Date.parse(session.end) + HOUR)
       const tap = { bookingId: booking.id, sessionId: session.id, at: Date.parse(session.start) }
-      return api.app
-        .get(BookingsService)
-        .rebook({ businessId, timeZone, currency }, tap, {
-          userId: studio.owner.userId,
-          role: 'owner',
-        })
+      return api.app.get(BookingsService).rebook({ businessId, timeZone, currency }, tap, {
+        userId: studio.owner.userId,
+        role: 'owner',
+      })
     }
     return { ...studio, session, booking, rebook }
   }

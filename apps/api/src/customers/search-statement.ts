@@ -4,7 +4,8 @@ import type { Database } from '../database/database'
 export const SEARCH_PAGE = 25
 
 /** Hidden from the planner in a subquery, so that it makes one plan and keeps it for every search. */
-const given = (name: string, type = 'text') => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`
+const given = (name: string, type = 'text') =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`
 
 /**
  * A page of matches and one more, in three steps. Each runs only if those before it left the page

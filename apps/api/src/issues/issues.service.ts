@@ -58,16 +58,14 @@ export class IssuesService {
     const photoUrls = []
     for (const photo of photos)
       photoUrls.push(await this.pictures.add({ businessId, kind: 'issue', ownerId: id }, photo))
-    await this.db.orm
-      .insert(issues)
-      .values({
-        ...input,
-        id,
-        businessId,
-        photoUrls,
-        reportedBy: userId,
-        createdAt: this.clock.date(),
-      })
+    await this.db.orm.insert(issues).values({
+      ...input,
+      id,
+      businessId,
+      photoUrls,
+      reportedBy: userId,
+      createdAt: this.clock.date(),
+    })
     return this.get(actor, id)
   }
 

@@ -1,4 +1,11 @@
-import { awaitsPayment, bookingCode, formatDate, formatDayAndClock, formatMoney, TEST_PAYMENT_LABEL } from '@business-day/shared'
+import {
+  awaitsPayment,
+  bookingCode,
+  formatDate,
+  formatDayAndClock,
+  formatMoney,
+  TEST_PAYMENT_LABEL,
+} from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
 import { eq } from 'drizzle-orm'
 import { BookingStore } from '../bookings/booking-store'
@@ -16,9 +23,17 @@ import type { Letter } from './render-letter'
 const bookingNews = {
   booked: { label: 'Booked', opening: 'Your place is booked.', ends: false },
   moved: { label: 'Moved', opening: 'Your booking has moved to this session.', ends: false },
-  rescheduled: { label: 'Changed', opening: 'The time or place of your session has changed.', ends: false },
+  rescheduled: {
+    label: 'Changed',
+    opening: 'The time or place of your session has changed.',
+    ends: false,
+  },
   cancelled: { label: 'Cancelled', opening: 'Your booking is cancelled.', ends: true },
-  sessionCancelled: { label: 'Cancelled', opening: 'We’re sorry: we’ve had to cancel this session.', ends: true },
+  sessionCancelled: {
+    label: 'Cancelled',
+    opening: 'We’re sorry: we’ve had to cancel this session.',
+    ends: true,
+  },
 }
 
 export type LetterKind = keyof typeof bookingNews | 'form' | 'payment'

@@ -34,7 +34,10 @@ const SMTP_TIMEOUT_MS = 10_000
 class SmtpMailer extends Mailer {
   private readonly transport
 
-  constructor(url: string, private readonly from: string) {
+  constructor(
+    url: string,
+    private readonly from: string,
+  ) {
     super()
     this.transport = createTransport({
       url,

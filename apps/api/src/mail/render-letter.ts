@@ -38,7 +38,11 @@ const html = template<Letter & { business: string; greeting: string; ground: str
 </body>
 </html>`)
 
-export async function renderLetter(letter: Letter, brand: Brand, customerName: string): Promise<Omit<Mail, 'to'>> {
+export async function renderLetter(
+  letter: Letter,
+  brand: Brand,
+  customerName: string,
+): Promise<Omit<Mail, 'to'>> {
   const { subject, opening, heading, details, code, action } = letter
   const greeting = `Hello ${customerName},`
   const facts = [heading, ...details].join('\n')
@@ -46,6 +50,8 @@ export async function renderLetter(letter: Letter, brand: Brand, customerName: s
     subject,
     text: [greeting, opening, facts, `${action.label}: ${action.url}`, brand.name].join('\n\n'),
     html: html({ ...letter, greeting, business: brand.name, ground: groundOf(brand.brandColor) }),
-    attachments: code ? [{ filename: 'booking-code.png', cid: CODE_ID, content: await qrPicture(code) }] : [],
+    attachments: code
+      ? [{ filename: 'booking-code.png', cid: CODE_ID, content: await qrPicture(code) }]
+      : [],
   }
 }

@@ -1,4 +1,9 @@
-import { bookingCode, describeCancelling, whyCustomerCannotCancel, type BookingStatus } from '@business-day/shared'
+import {
+  bookingCode,
+  describeCancelling,
+  whyCustomerCannotCancel,
+  type BookingStatus,
+} from '@business-day/shared'
 import { Controller, Get, Param, Post, Res, UseFilters } from '@nestjs/common'
 import { BookingStore, obey } from '../bookings/booking-store'
 import { BookingsService } from '../bookings/bookings.service'
@@ -44,7 +49,8 @@ export class BookingPageController {
     const session = await this.sessions.get(brand, booking.sessionId)
     const now = this.clock.now()
     const ended = booking.status === 'booked' && now >= Date.parse(session.end)
-    const state = session.status === 'cancelled' ? 'sessionCancelled' : ended ? 'ended' : booking.status
+    const state =
+      session.status === 'cancelled' ? 'sessionCancelled' : ended ? 'ended' : booking.status
     response.send(
       bookingView(brand, session.activityName, {
         status: statuses[state],

@@ -1,4 +1,10 @@
-import { awaitsPayment, fields, formatDayAndClock, formatMoney, TEST_PAYMENT_LABEL } from '@business-day/shared'
+import {
+  awaitsPayment,
+  fields,
+  formatDayAndClock,
+  formatMoney,
+  TEST_PAYMENT_LABEL,
+} from '@business-day/shared'
 import { Body, Controller, Get, Param, Post, Res, UseFilters } from '@nestjs/common'
 import { z } from 'zod'
 import { Events } from '../core/events'
@@ -16,7 +22,10 @@ const statuses = {
   pending: undefined,
   paid: { tone: 'good', text: 'Paid. Thank you!' },
   failed: { tone: 'bad', text: 'The payment was declined. You can try again.' },
-  expired: { tone: 'warning', text: 'This request has expired. If you still need to pay, ask us for a new link.' },
+  expired: {
+    tone: 'warning',
+    text: 'This request has expired. If you still need to pay, ask us for a new link.',
+  },
   off: { tone: 'warning', text: 'We can’t take payments here just now. Please ask us.' },
 }
 

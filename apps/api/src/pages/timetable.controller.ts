@@ -34,7 +34,8 @@ const atListPrice = (priceMinor: number, { currency }: Brand) =>
 function wayToPay({ entitlement, priceMinor }: PaymentOption, brand: Brand) {
   if (!entitlement) return { entitlementId: '', label: atListPrice(priceMinor, brand) }
   const { id, name, creditsLeft } = entitlement
-  const label = creditsLeft === null ? `Book with ${name}` : `Use a credit: ${name}, ${creditsLeft} left`
+  const label =
+    creditsLeft === null ? `Book with ${name}` : `Use a credit: ${name}, ${creditsLeft} left`
   return { entitlementId: id, label }
 }
 
@@ -52,9 +53,18 @@ export class TimetableController {
   ) {}
 
   @Get()
-  async week(@Param('slug') slug: string, @Query('from') from: unknown, @Res() response: PageResponse) {
+  async week(
+    @Param('slug') slug: string,
+    @Query('from') from: unknown,
+    @Res() response: PageResponse,
+  ) {
     const brand = await this.timetable.open(slug, response)
-    response.send(await this.timetable.week(brand, parseInput(z.object({ from: fields.date.optional() }), { from }).from))
+    response.send(
+      await this.timetable.week(
+        brand,
+        parseInput(z.object({ from: fields.date.optional() }), { from }).from,
+      ),
+    )
   }
 
   @Get(':sessionId')

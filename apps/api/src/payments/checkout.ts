@@ -62,7 +62,10 @@ export class Checkout {
   /** In the order that every other write uses: the session, the customer, and then the request. */
   private async lock({ businessId }: Tenant, id: string): Promise<PaymentRow> {
     const select = () =>
-      this.db.orm.select().from(paymentRequests).where(owned(paymentRequests, businessId, id))
+      this.db.orm
+        .select()
+        .from(paymentRequests)
+        .where(owned(paymentRequests, businessId, id))
     const { bookingId, customerId } = found(await select(), 'payment request')
     if (bookingId) await this.bookingStore.lock(businessId, bookingId)
     await holdCustomer(this.db, businessId, customerId)

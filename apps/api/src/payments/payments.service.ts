@@ -107,7 +107,12 @@ export class PaymentsService {
 
   private where({ businessId }: Tenant, which: SQL) {
     return this.db.orm
-      .select({ request: paymentRequests, customer: customers, booking: bookings, productName: products.name })
+      .select({
+        request: paymentRequests,
+        customer: customers,
+        booking: bookings,
+        productName: products.name,
+      })
       .from(paymentRequests)
       .innerJoin(customers, eq(customers.id, paymentRequests.customerId))
       .leftJoin(bookings, eq(bookings.id, paymentRequests.bookingId))

@@ -10,6 +10,7 @@ export function whyCustomerCannotCancel(
   session: Pick<SessionSummary, 'start'>,
   now: number,
 ): BookingRefusal | undefined {
-  if (booking.status !== 'booked' || now < Date.parse(session.start)) return whyUnchangeable(booking)
+  if (booking.status !== 'booked' || now < Date.parse(session.start))
+    return whyUnchangeable(booking)
   return { code: 'started', message: 'This session has started. Ask us if you need to cancel.' }
 }

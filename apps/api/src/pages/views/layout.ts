@@ -27,7 +27,12 @@ const frame = template<{ brand?: Brand; title: string; styles: string; body: str
 export function view<Data extends object>(source: string) {
   const body = template<Data>(source)
   return (brand: Brand | undefined, title: string, data: Data) =>
-    frame({ brand, title, body: body(data), styles: stylesFor(brand?.brandColor ?? defaultBrandColor) })
+    frame({
+      brand,
+      title,
+      body: body(data),
+      styles: stylesFor(brand?.brandColor ?? defaultBrandColor),
+    })
 }
 
 /** Template source for one labelled input, with `it.fault` under it. */

@@ -75,7 +75,12 @@ export interface Person {
   ways: { entitlementId: string; label: string }[]
 }
 
-export const whoStep = step<{ email: string; people: Person[]; atListPrice: string; typed?: string }>(`
+export const whoStep = step<{
+  email: string
+  people: Person[]
+  atListPrice: string
+  typed?: string
+}>(`
 <h2>Who is coming?</h2>
 <% for (const person of it.people) { %>
   <form method="post" action="<%= it.offer.path %>/book" class="card" aria-label="<%= person.name %>">
