@@ -31,6 +31,8 @@ test.each([
   ['at the end', 'ended', HOUR],
   ['twice', 'alreadyIn', 0, ({ entry }) => sendTaps(owner, entry)],
   ['when cancelled', 'cancelled', 0, ({ booking }) => cancel(booking)],
+  ['twice, after the end', 'ended', HOUR, ({ entry }) => sendTaps(owner, entry)],
+  ['early and cancelled', 'cancelled', -DAY, ({ booking }) => cancel(booking)],
   ['as a no-show', 'checkedIn', 0, ({ booking }) => noShow(booking)],
   [
     'as a no-show whose place was taken',

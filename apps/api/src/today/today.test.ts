@@ -50,3 +50,48 @@ test('an instructor sees only their own sessions, and what those need', async ()
   expect(today.needsYou).toMatchObject([{ id: own.id, text: 'Vinyasa Flow, 18:00, is 2 short' }])
   expect((await owner.get('/today')).needsYou).toMatchObject([{ kind: 'short', count: 2 }])
 })
+
+test.for(['America/Chicago', 'Asia/Kolkata'])(
+  'in %s, the business’s midnight decides which day a session is in',
+  async (timeZone) => {
+    const { owner, addSession } = await api.openStudio({ timeZone })
+    const toMidnight = await addSession({ start: '2027-01-08T23:00' })
+    const pastMidnight = await addSession({ start: '2027-01-08T23:30' })
+    const atMidnight = await addSession({ start: '2027-01-09T00:00' })
+
+    api.clock.set(Date.parse(atMidnight.start) - 1)
+    const eve = await owner.get('/today')
+    expect(eve.date).toBe('2027-01-08')
+    expect(ids(eve)).toEqual([toMidnight.id, pastMidnight.id])
+    expect(ids(eve.tomorrow)).toEqual([pastMidnight.id, atMidnight.id])
+
+    api.clock.advance(1)
+    expect(await owner.get('/today')).toMatchObject(eve.tomorrow)
+    expect(ids({ sessions: (await owner.get('/rosters')).items })).toEqual([
+      pastMidnight.id,
+      atMidnight.id,
+    ])
+  },
+)
+
+test.for([
+  { timeZone: 'America/Chicago', date: '2027-03-14', next: '2027-03-15', hours: 23 },
+  { timeZone: 'America/Chicago', date: '2027-11-07', next: '2027-11-08', hours: 25 },
+  // Its clocks skip midnight itself.
+  { timeZone: 'America/Santiago', date: '2027-09-05', next: '2027-09-06', hours: 23 },
+])(
+  '$date in $timeZone has $hours hours, and keeps its 23:00 session',
+  async ({ timeZone, date, next, hours }) => {
+    api.clock.set(`${date}T12:00Z`)
+    const { owner, addSession } = await api.openStudio({ timeZone })
+    const late = await addSession({ start: `${date}T23:00` })
+    const early = await addSession({ start: `${next}T00:00` })
+
+    const { first, last, sessions, tomorrow } = await owner.get('/today')
+    expect(Math.round((Date.parse(last) - Date.parse(first)) / 60_000)).toBe(hours * 60)
+    expect(sessions).toMatchObject([
+      { id: late.id, start: expect.stringContaining(`${date}T23:00`) },
+    ])
+    expect(ids(tomorrow)).toEqual([early.id])
+  },
+)
