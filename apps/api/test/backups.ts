@@ -13,12 +13,12 @@ export const newTarget = async () => ({
   ...(onPostgres && { DATABASE_URL: await newPostgresDatabase() }),
 })
 
-/** A backup's rows by table, in an order that doesn't depend on the database. */
+/** A backup's rows by table, in an order that doesn't depend on the database, less the versions that a restore raises. */
 export function rowsIn(file) {
   const tables = {}
   for (const line of gunzipSync(readFileSync(file)).toString().split('\n').slice(1, -1)) {
     const { table, rows } = JSON.parse(line)
-    tables[table] = [...(tables[table] ?? []), ...rows]
+    tables[table] = [...(tables[table] ?? []), ...rows.map(({ version, ...row }) => row)]
   }
   const keyOf = (row) => row.id ?? JSON.stringify(row)
   for (const rows of Object.values(tables))

@@ -57,8 +57,10 @@ test(`a backup of the embedded database restores whole into ${onPostgres ? 'Post
 
   const server = await startServer(target)
   onTestFinished(() => server.stop())
-  const { roster } = await caller(server.url, studio.owner).get(`/sessions/${session.id}`)
+  const { roster, version } = await caller(server.url, studio.owner).get(`/sessions/${session.id}`)
   expect(roster).toMatchObject([{ name: awkward, creditsLeft: 4 }])
+  // Past any version that a phone saw between the backup and the restore.
+  expect(version).toBeGreaterThan(1_000_000)
   await expect
     .poll(() => readdirSync(join(target.DATA_DIR, 'mail')), { timeout: 30_000 })
     .toHaveLength(1)

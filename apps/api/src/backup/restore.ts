@@ -6,11 +6,14 @@ import { createInterface } from 'node:readline'
 import { pipeline } from 'node:stream'
 import { createGunzip } from 'node:zlib'
 import type PgBoss from 'pg-boss'
+import { Clock } from '../core/clock'
 import { StartupError } from '../core/settings'
 import type { Database } from '../database/database'
 import { jobOptions, newBoss, QUEUE, startBoss } from '../mail/mail-jobs'
 import { batch, header, UNSENT_MAIL } from './format'
 import { migrationsIn, tablesOf } from './tables'
+
+const VERSIONS_EPOCH = Date.parse('2026-01-01')
 
 async function* read(path: string) {
   const input = pipeline(createReadStream(path), createGunzip(), () => {})
@@ -81,6 +84,11 @@ async function load(
       [JSON.stringify(line.rows)],
     )
   }
+  // Phones discard a roster older than one they have seen, which may be from after the backup. No
+  // session changes once a second for long, so a count of seconds is past anything they hold.
+  await db.run('update sessions set version = greatest(version + 1, $1)', [
+    Math.floor((new Clock().now() - VERSIONS_EPOCH) / 1000),
+  ])
   const { rows: counters } = await db.run(`
     select format('select setval(%L, max(%I)) from %I', pg_get_serial_sequence(table_name, column_name), column_name, table_name) as statement
     from information_schema.columns

@@ -93,6 +93,13 @@ test('a refusal that was dismissed or undone can’t be resolved', async () => {
     expect(await attempt('resolve')).toBe('409 alreadyClosed')
 })
 
+test('resolving again after the first resolution was undone doesn’t claim that the person is in', async () => {
+  const { owner, entry, attempt } = await refusedAfter(cancel)
+  const { id, bookingId } = await owner.post(`/checkins/${entry.id}/resolve`)
+  await sendTaps(owner, undoOf({ ...entry, id, bookingId }))
+  expect(await attempt('resolve')).toBe('409 alreadyClosed')
+})
+
 test('only this business’s staff who can book see and settle it', async () => {
   const { hire, attempt, listed } = await refusedAfter(cancel)
   const [instructor, stranger] = [await hire('instructor'), (await api.openStudio()).owner]

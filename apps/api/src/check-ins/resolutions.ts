@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { Injectable } from '@nestjs/common'
-import { and, eq } from 'drizzle-orm'
+import { and, arrayContains, eq } from 'drizzle-orm'
 import { BookingStore } from '../bookings/booking-store'
 import { BookingsService } from '../bookings/bookings.service'
+import { bookings } from '../bookings/bookings.tables'
 import { Clock } from '../core/clock'
 import { found, refused } from '../core/errors'
 import { owned } from '../database/columns'
@@ -69,11 +70,18 @@ export class Resolutions {
   }
 
   private async bookingOf({ businessId }: Actor, eventId: string) {
-    const rows = await this.db.orm
-      .select({ id: checkInEvents.bookingId })
+    const [booking] = await this.db.orm
+      .select({ id: bookings.id })
       .from(checkInEvents)
-      .where(owned(checkInEvents, businessId, eventId))
-    return found(rows, 'check-in')
+      .innerJoin(bookings, eq(bookings.id, checkInEvents.bookingId))
+      .where(
+        and(
+          owned(checkInEvents, businessId, eventId),
+          arrayContains(bookings.checkInIds, [eventId]),
+        ),
+      )
+    if (!booking) throw refused('alreadyClosed', 'This check-in was resolved, and then undone.')
+    return booking
   }
 
   private close({ businessId }: Actor, id: string, resolvedAs?: string) {
