@@ -19,6 +19,8 @@ let idsByTable
 const theirRows = () =>
   api.sql(
     tables
+      // The live poll's counter moves a moment after each write, so the set-up's may land late.
+      .filter(({ name }) => name !== 'change_counts')
       .map(
         ({ name }) =>
           `select md5(string_agg(t::text, '' order by t::text)) from "${name}" t where business_id = '${theirs}'`,
@@ -60,6 +62,7 @@ beforeAll(async () => {
     await api.sql(`update ${table} set ${column} = '${MARK}' where business_id = '${theirs}'`)
   }
 
+  await api.mailSettled()
   idsByTable = { users: [demoId('tom'), demoId('jules')] }
   for (const { name } of tables.filter(({ keyed }) => keyed)) {
     const some = (businessId) =>
