@@ -1,6 +1,6 @@
 import { checkInItem, errorBody, pathOf, routes } from '@business-day/shared'
 import fc from 'fast-check'
-import { afterAll, beforeAll, expect, test } from 'vitest'
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest'
 import { z } from 'zod'
 import { useApi } from '../../test/api'
 import { inputsFor } from '../../test/schema-inputs'
@@ -72,6 +72,14 @@ beforeAll(async () => {
     )
   }
 })
+
+// The inputs can demote the owner or make her leave, and then every later call would be a 403.
+beforeEach(() =>
+  api.sql(
+    `update memberships set role = 'owner', status = 'active' where business_id = $1 and user_id = $2`,
+    [ours, owner.userId],
+  ),
+)
 
 afterAll(() => api.sql(`delete from businesses where id in ('${ours}', '${theirs}')`))
 
