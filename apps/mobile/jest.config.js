@@ -18,6 +18,13 @@ const project = (platform) => ({
   testEnvironment: '<rootDir>/test/environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^axios$': 'axios/dist/browser/axios.cjs' },
+  // Screens are tested as they ship: through the React Compiler.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${compiled.join('|')})`],
 })
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react'
+import { useCallback, useDeferredValue, useEffect, useRef } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { create } from 'zustand'
 import { column, radius, spacing, themedStyles } from '@/theme'
@@ -49,7 +49,8 @@ export const showFailure = (error: Error) => showSnack(error.message)
 
 export function Snackbar({ lift = 0 }: { lift?: number }) {
   const styles = useStyles()
-  const { snack } = useSnack()
+  // It tells of something that has happened, which is drawn first.
+  const snack = useDeferredValue(useSnack().snack)
   return (
     <View role="status" style={[styles.place, { bottom: lift + spacing.sm }]}>
       {snack && (

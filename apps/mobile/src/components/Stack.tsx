@@ -1,5 +1,5 @@
-import { View, type ViewProps } from 'react-native'
-import { spacing } from '@/theme'
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { spacing, stylesFor } from '@/theme'
 
 interface Props extends ViewProps {
   gap?: keyof typeof spacing | 'none'
@@ -15,12 +15,20 @@ export function Stack({ gap = 'md', row, wrap, grow, style, ...rest }: Props) {
     <View
       {...rest}
       style={[
-        gap !== 'none' && { gap: spacing[gap] },
-        row && { flexDirection: 'row', alignItems: 'center' },
-        wrap && { flexWrap: 'wrap' },
-        grow && { flex: 1 },
+        gap !== 'none' && gaps[gap],
+        row && styles.row,
+        wrap && styles.wrap,
+        grow && styles.grow,
         style,
       ]}
     />
   )
 }
+
+const gaps = StyleSheet.create(stylesFor(spacing, (gap) => ({ gap })))
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+})

@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
 import { touch } from '@/theme'
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
@@ -13,9 +19,16 @@ export function Tappable({ style, disabled, ...rest }: TappableProps) {
       {...rest}
       disabled={disabled}
       style={({ pressed }) => [
-        { minHeight: touch, minWidth: touch, opacity: disabled ? 0.45 : pressed ? 0.65 : 1 },
+        styles.target,
+        disabled ? styles.disabled : pressed && styles.pressed,
         style,
       ]}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: touch, minWidth: touch },
+  disabled: { opacity: 0.45 },
+  pressed: { opacity: 0.65 },
+})

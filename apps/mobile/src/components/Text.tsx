@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native'
-import { typography, useColors, type Palette } from '@/theme'
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native'
+import { stylesFor, themedStyles, typography, type Palette } from '@/theme'
 
 export type ColorName = Exclude<keyof Palette, 'header' | 'spares'>
 
@@ -19,17 +19,26 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const colors = useColors()
+  const inks = useInks()
   return (
     <NativeText
       {...rest}
       style={[
         typography[variant],
-        { color: colors[color] },
-        figures && { fontVariant: ['tabular-nums'] },
-        centered && { textAlign: 'center' },
+        inks[color],
+        figures && styles.figures,
+        centered && styles.centered,
         style,
       ]}
     />
   )
 }
+
+const useInks = themedStyles(({ header, spares, ...colors }) =>
+  stylesFor(colors, (color) => ({ color })),
+)
+
+const styles = StyleSheet.create({
+  figures: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+})

@@ -1,7 +1,7 @@
 export { labelOf, whenOf, type DoorResult } from './engine/doorResult'
 export type { ShownRow, ShownSession } from './engine/overlay'
 export type { ShownToday } from './engine/views'
-export { useDayRosters, useRoster, useToday, useWeek, type SavedRead } from './reads'
+export { useDayRosters, useRoster, useRosterRow, useToday, useWeek, type SavedRead } from './reads'
 export { signOut, unsentCount } from './signOut'
 export { useDoor } from './useDoor'
 export { useSyncStatus, type SyncStatus } from './useSyncStatus'

@@ -1,11 +1,13 @@
 import type { Week } from '@business-day/shared'
 import { useQuery } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
+import { useSyncExternalStore } from 'react'
 import { useAccount } from '@/api/account'
 import { serverNow, useConnection } from '@/api/connection'
 import { useNow } from '@/api/useNow'
 import type { Read } from '@/components/States'
 import { FLAGS_MS } from './engine/loader'
-import { overlay, type ShownSession } from './engine/overlay'
+import { overlay, overlayBooking, type ShownRow, type ShownSession } from './engine/overlay'
 import { savedIn } from './engine/state'
 import { firstDateOf, sessionsOf, showToday, showWeek, whichDay } from './engine/views'
 import type { ShownToday } from './engine/views'
@@ -22,13 +24,15 @@ export const useBusinessId = () => useAccount(({ businessId }) => businessId ?? 
  * the last read to show before any reply.
  */
 export function useFetch(key: string[], load: () => Promise<unknown>, staleTime?: number) {
-  const { error, isFetching, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ['saved', ...key],
     queryFn: () => load().then(() => null),
     refetchInterval: FLAGS_MS,
     ...(staleTime !== undefined && { staleTime }),
   })
-  return { error, isFetching, refetch }
+  const { error, refetch } = query
+  // Reading `isFetching` subscribes to it, and it only matters while there is an error to show.
+  return { error, isFetching: error !== null && query.isFetching, refetch }
 }
 
 export function useFetchToday() {
@@ -44,11 +48,18 @@ export function useHeldUp(): boolean {
   return stalled || !online
 }
 
+const notListening = () => () => {}
+
+/** A list that is behind a roster catches up once it is in front, so it costs a tap nothing. */
+function useEngineStateInFront() {
+  const { store } = useEngine()
+  return useSyncExternalStore(useIsFocused() ? store.subscribe : notListening, store.getState)
+}
+
 export function useToday(): SavedRead<ShownToday> {
   const businessId = useBusinessId()
   const fetch = useFetchToday()
-  const reads = useEngineState((state) => state.reads)
-  const entries = useEngineState((state) => state.entries)
+  const { reads, entries } = useEngineStateInFront()
   const saved = savedIn(reads, 'today', businessId)?.data
   useNow()
   const day = useEngineState(() => saved && whichDay(saved, serverNow()))
@@ -58,8 +69,7 @@ export function useToday(): SavedRead<ShownToday> {
 export function useWeek(): SavedRead<Week> {
   const engine = useEngine()
   const fetch = useFetch(['week'], engine.loadWeek)
-  const reads = useEngineState((state) => state.reads)
-  const entries = useEngineState((state) => state.entries)
+  const { reads, entries } = useEngineStateInFront()
   const saved = savedIn(reads, 'week', engine.userId)?.data
   useNow()
   const firstDate = useEngineState(() => (saved ? firstDateOf(saved, serverNow()) : ''))
@@ -75,6 +85,15 @@ export function useRoster(sessionId: string): SavedRead<ShownSession> {
   const heldUp = useHeldUp()
   const data = saved?.businessId === businessId ? overlay(saved, entries, heldUp) : undefined
   return { ...fetch, data }
+}
+
+/** One row of a saved roster. Only a change to that row redraws whoever asks. */
+export function useRosterRow(sessionId: string, bookingId: string): ShownRow | undefined {
+  const heldUp = useHeldUp()
+  return useEngineState(({ reads, entries }) => {
+    const saved = savedIn(reads, 'roster', sessionId)?.data
+    return saved && overlayBooking(saved, bookingId, entries, heldUp)
+  })
 }
 
 /** Today's and tomorrow's rosters, in order of start. */

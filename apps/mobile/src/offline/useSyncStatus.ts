@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { useConnection } from '@/api/connection'
 import { isWaiting, unsynced } from './engine/entry'
 import { updatedAt } from './engine/views'
@@ -17,9 +18,11 @@ export interface SyncStatus {
 export function useSyncStatus(sessionId?: string): SyncStatus {
   const businessId = useBusinessId()
   const heldUp = useHeldUp()
+  const waiting = useEngineState(({ entries }) => (heldUp ? entries.filter(isWaiting).length : 0))
   return {
     online: useConnection(({ online }) => online),
-    waiting: useEngineState(({ entries }) => (heldUp ? entries.filter(isWaiting).length : 0)),
+    // The count follows a tap's tick, rather than delaying it.
+    waiting: useDeferredValue(waiting),
     couldntSync: useEngineState(
       (state) => unsynced(state.entries).length + state.unreadable.length,
     ),

@@ -1,6 +1,6 @@
 import { defaultBrandColor } from '@business-day/shared'
 import { createContext, use, useMemo, type ReactNode } from 'react'
-import { StyleSheet, useColorScheme } from 'react-native'
+import { StyleSheet, useColorScheme, type TextStyle } from 'react-native'
 import { paletteFor, type Palette } from './colors'
 
 const PaletteContext = createContext(paletteFor(defaultBrandColor, false))
@@ -33,3 +33,12 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheetFor(useColors())
   }
 }
+
+/** A style for each token. On the web, a sheet's styles cost far less to draw than inline ones. */
+export const stylesFor = <Name extends string, Token, Style extends TextStyle>(
+  tokens: Record<Name, Token>,
+  styleOf: (token: Token) => Style,
+) =>
+  Object.fromEntries(
+    Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)]),
+  ) as Record<Name, Style>

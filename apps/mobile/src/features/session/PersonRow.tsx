@@ -1,17 +1,13 @@
-import { decideCheckIn, type SessionSummary } from '@business-day/shared'
-import { replaceEqualDeep } from '@tanstack/react-query'
-import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Button, IconButton } from '@/components/Button'
-
 import { Pill } from '@/components/Pill'
 import { Stack } from '@/components/Stack'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
 import { useCramped, useNarrow } from '@/components/useCramped'
 import { StatusPill } from '@/features/bookings/StatusPill'
-import type { ShownRow } from '@/offline'
+import { useRosterRow, type ShownRow } from '@/offline'
 import { spacing } from '@/theme'
 import { FlagLines } from './FlagLines'
 import { flagsOf, isWarning, type Flag } from './flags'
@@ -19,24 +15,28 @@ import { flagsOf, isWarning, type Flag } from './flags'
 /** `moved` marks a booking that left for another session while its row was on screen. */
 export type Person = ShownRow & { moved?: boolean }
 
-/** A no-show is let back in from their menu, so that a stray tap can't do it. */
-export const offersCheckIn = (session: SessionSummary, { status, moved }: Person, now: number) =>
-  status === 'booked' &&
-  !moved &&
-  decideCheckIn(session, { sessionId: session.id, status }, now).outcome === 'checkedIn'
-
 interface Props {
   person: Person
   sessionId: string
   currency: string
-  canCheckIn: boolean
+  doorOpen: boolean
   /** Which session it is, in a list that mixes them. */
   where?: string
   onCheckIn: (sessionId: string, bookingId: string) => void
   onOpen: (sessionId: string, bookingId: string) => void
 }
 
-function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen }: Props) {
+export function PersonRow({
+  person: listed,
+  sessionId,
+  currency,
+  doorOpen,
+  where,
+  onCheckIn,
+  onOpen,
+}: Props) {
+  // The row follows the queue itself, so its tick doesn't wait for the list around it to draw.
+  const person: Person = useRosterRow(sessionId, listed.bookingId) ?? listed
   const cramped = useCramped()
   const narrow = useNarrow()
   const { name, bookingId } = person
@@ -48,6 +48,8 @@ function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen
   const split =
     all.some(isWarning) &&
     (person.firstVisit || person.note !== '' || all.filter(isWarning).length > 1)
+  // A no-show is let back in from their menu, so that a stray tap can't do it.
+  const canCheckIn = doorOpen && person.status === 'booked' && !person.moved
   const open = () => onOpen(sessionId, bookingId)
   return (
     <View role="group" aria-label={name} style={[styles.row, cramped && styles.stacked]}>
@@ -92,9 +94,6 @@ function Row({ person, sessionId, currency, canCheckIn, where, onCheckIn, onOpen
     </View>
   )
 }
-
-/** A roster arrives whole with each change, so rows are compared by content and only changed ones draw. */
-export const PersonRow = memo(Row, (before, after) => replaceEqualDeep(before, after) === before)
 
 const styles = StyleSheet.create({
   row: {

@@ -1,18 +1,17 @@
 import { matchesSearch, type BookingStatus } from '@business-day/shared'
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { useMembership } from '@/api/account'
 import { IconButton } from '@/components/Button'
-import { Divider } from '@/components/Card'
 import { Chips } from '@/components/Chips'
 import { SearchInput } from '@/components/Input'
-import { usePullToRefresh } from '@/components/Screen'
 import { Stack } from '@/components/Stack'
 import { Empty } from '@/components/States'
+import { doorIsOpen } from '@/features/today/standing'
 import type { ShownSession } from '@/offline'
-import { radius, spacing, themedStyles } from '@/theme'
-import { offersCheckIn, PersonRow, type Person } from './PersonRow'
+import { spacing, themedStyles } from '@/theme'
+import type { Person } from './PersonRow'
+import { RosterList } from './RosterList'
 import { useHoldStill } from './useHoldStill'
 import { useSteadyRows } from './useSteadyRows'
 
@@ -47,8 +46,7 @@ interface Props {
 
 export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: Props) {
   const styles = useStyles()
-  const { business, may } = useMembership()
-  const refreshControl = usePullToRefresh(onRefresh)
+  const { may } = useMembership()
   const [filter, setFilter] = useState<Filter>('all')
   const [query, setQuery] = useState<string>()
   const { list, onTouchStart, onLayout } = useHoldStill<Person>()
@@ -93,36 +91,16 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
           hint={mayAdd ? 'Use Add booking for a walk-in or a new booking.' : undefined}
         />
       ) : (
-        <FlashList
+        <RosterList
           // A new view starts from its top.
           key={filter}
           ref={list}
-          data={rows}
-          keyExtractor={({ bookingId }) => bookingId}
-          keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
-          maintainVisibleContentPosition={{ disabled: true }}
-          refreshControl={refreshControl}
-          contentContainerStyle={styles.list}
-          renderItem={({ item, index }) => (
-            <View
-              style={[
-                styles.line,
-                index === 0 && styles.first,
-                index === rows.length - 1 && styles.last,
-              ]}
-            >
-              {index > 0 && <Divider />}
-              <PersonRow
-                person={item}
-                sessionId={session.id}
-                currency={business.currency}
-                canCheckIn={offersCheckIn(session, item, now)}
-                onCheckIn={onCheckIn}
-                onOpen={onOpen}
-              />
-            </View>
-          )}
+          rows={rows}
+          sessionId={session.id}
+          doorOpen={doorIsOpen(session, now)}
+          onCheckIn={onCheckIn}
+          onOpen={onOpen}
+          onRefresh={onRefresh}
         />
       )}
     </Stack>
@@ -132,19 +110,4 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
 const useStyles = themedStyles((colors) => ({
   tools: { marginTop: -spacing.xs, marginBottom: 2 },
   search: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
-  // Room to scroll the last row clear of the snackbar.
-  list: { paddingBottom: 64 },
-  line: {
-    paddingHorizontal: spacing.md,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
 }))

@@ -7,7 +7,7 @@ import {
   type SessionSummary,
 } from '@business-day/shared'
 import { useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { useMembership } from '@/api/account'
 import { useNow } from '@/api/useNow'
 import { IconButton } from '@/components/Button'
@@ -30,7 +30,8 @@ function subtitleOf(session: SessionSummary, now: number): string {
 export function SessionScreen() {
   const { id, open } = useLocalSearchParams<{ id: string; open?: string }>()
   const { may } = useMembership()
-  const read = useRoster(id)
+  // A tapped row draws its tick first, and the figures follow.
+  const read = useDeferredValue(useRoster(id))
   const now = useNow()
   const checkIn = useCheckInTap()
   const [sheet, setSheet] = useState<SheetName | undefined>(() =>
@@ -38,6 +39,9 @@ export function SessionScreen() {
   )
   const [tidied, setTidied] = useState(0)
   const tidy = () => setTidied((count) => count + 1)
+  const openBooking = (_: string, bookingId: string) => setSheet({ bookingId })
+  const { refetch } = read
+  const refresh = () => refetch().then(tidy)
   // A saved roster is not shown to someone whom the server now refuses it.
   const session = read.error?.refused ? undefined : read.data
   const runs = session?.status === 'scheduled'
@@ -87,8 +91,8 @@ export function SessionScreen() {
               now={now}
               tidied={tidied}
               onCheckIn={checkIn}
-              onOpen={(_, bookingId) => setSheet({ bookingId })}
-              onRefresh={() => read.refetch().then(tidy)}
+              onOpen={openBooking}
+              onRefresh={refresh}
             />
           </>
         )}

@@ -1,5 +1,6 @@
 import { screen, within } from 'expo-router/testing-library'
 import { AccessibilityInfo } from 'react-native'
+import * as reads from '@/offline/reads'
 import { answerDialog, launchAs, pass, press, standIn, type } from '../../../test/app'
 
 const LIVE_MS = 12_000
@@ -41,6 +42,17 @@ test('a tap ticks the row, counts the arrival and tells a screen reader', async 
   expect(row('Cal Díaz').getByText('In 17:55')).toBeOnTheScreen()
   expect(screen.getByLabelText('Arrived: 1')).toBeOnTheScreen()
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Cal Díaz is in')
+})
+
+test.each(['online', 'offline'])('%s, a tap redraws its own row and no other', async (signal) => {
+  await launchAs('dana', addSession().path)
+  if (signal === 'offline') standIn.fail()
+  await press('Check in Bea Stone')
+  await pass(LIVE_MS)
+  const drawing = jest.spyOn(reads, 'useRosterRow').mockClear()
+  await press('Check in Cal Díaz')
+  expect(row('Cal Díaz').getByText(/^In /)).toBeOnTheScreen()
+  expect(new Set(drawing.mock.calls.map(([, bookingId]) => bookingId)).size).toBe(1)
 })
 
 test('rows keep their places while people are checked in, cancelled, moved and added', async () => {

@@ -1,6 +1,6 @@
 import type { SessionSummary } from '@business-day/shared'
 import { router } from 'expo-router'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useMembership } from '@/api/account'
 import { useNow } from '@/api/useNow'
@@ -19,11 +19,14 @@ import { SessionCard } from './SessionCard'
 import { doorIsOpen, hasEnded } from './standing'
 
 const TOMORROW_SHOWN = 3
+/** A long day opens with what fits the screen, and draws the rest just after. */
+const FIRST_SCREENFUL = 8
 
 export function DayList({ today }: { today: ShownToday }) {
   const { user } = useMembership()
   const now = useNow()
   const [showsEarlier, setShowsEarlier] = useState(false)
+  const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL)
   // Closing the chips clears them, so a filter is never at work unseen.
   const [wanted, setWanted] = useState<DayFilter>()
   const { shown, offersMine, locations, mine, locationId } = filterDay(
@@ -107,7 +110,7 @@ export function DayList({ today }: { today: ShownToday }) {
         </Stack>
       )}
       {showsEarlier && earlier.map(card)}
-      {ahead.map(card)}
+      {ahead.slice(0, drawn).map(card)}
       {today.sessions.length > 0 && ahead.length === 0 && (
         <Text color="quiet" centered style={styles.done}>
           {mine || locationId ? 'Nothing more today with these filters.' : 'That’s all for today.'}

@@ -1,6 +1,6 @@
 import { matchesSearch, searchWords } from '@business-day/shared'
 import { router } from 'expo-router'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import { useMembership } from '@/api/account'
 import { useNow } from '@/api/useNow'
@@ -10,7 +10,7 @@ import { SearchInput } from '@/components/Input'
 import { Screen } from '@/components/Screen'
 import { Empty, Loaded } from '@/components/States'
 import { Text } from '@/components/Text'
-import { offersCheckIn, PersonRow } from '@/features/session/PersonRow'
+import { PersonRow } from '@/features/session/PersonRow'
 import { SessionSheet } from '@/features/session/SessionSheet'
 import { SyncBanner, useCheckInTap } from '@/features/sync'
 import { labelOf, useDayRosters, useToday, type ShownSession } from '@/offline'
@@ -20,7 +20,7 @@ import { doorIsOpen, hasEnded } from './standing'
 const MOST_SHOWN = 25
 
 export function FindScreen() {
-  const read = useDayRosters()
+  const read = useDeferredValue(useDayRosters())
   const [query, setQuery] = useState('')
   return (
     <Screen title="Find a booking" subtitle="Anyone booked today" scroll={false}>
@@ -76,7 +76,7 @@ function Results({ rosters, query }: { rosters: ShownSession[]; query: string })
             sessionId={session.id}
             currency={business.currency}
             where={labelOf(session.activityName, session.start, now)}
-            canCheckIn={offersCheckIn(session, person, now)}
+            doorOpen={doorIsOpen(session, now)}
             onCheckIn={checkIn}
             onOpen={(sessionId, bookingId) => {
               Keyboard.dismiss()

@@ -1,10 +1,10 @@
-import { checkInOpensAt, shortBy, type SessionSummary } from '@business-day/shared'
+import { decideCheckIn, shortBy, type SessionSummary } from '@business-day/shared'
 import type { Tone } from '@/theme'
 
 export const hasEnded = (session: SessionSummary, now: number) => now >= Date.parse(session.end)
 
 export const doorIsOpen = (session: SessionSummary, now: number) =>
-  session.status === 'scheduled' && now >= checkInOpensAt(session) && !hasEnded(session, now)
+  decideCheckIn(session, { sessionId: session.id, status: 'booked' }, now).outcome === 'checkedIn'
 
 /** The one thing most worth knowing about a session, for its pill. */
 export function standingOf(session: SessionSummary, now: number): { label: string; tone: Tone } {

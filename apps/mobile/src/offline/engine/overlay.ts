@@ -38,11 +38,17 @@ function overlayRow(row: RosterRow, entries: Entry[], markWaiting: boolean): Sho
   return { ...row, status: 'checkedIn', checkInAt, checkInIds, waitingToSend }
 }
 
-/** Remembers the last value made from each object, for as long as `key` stays the same. */
+const keyOf = (entries: Entry[], markWaiting: boolean) =>
+  entries.map((entry) => `${entry.id}${markWaiting && isWaiting(entry)}`).join()
+
+/** Remembers the last value made from each object, for as long as its entries stay the same. */
 function lastMade<From extends object, Value>() {
-  const made = new WeakMap<From, { key: string; value: Value }>()
-  return (from: From, key: string, make: () => Value): Value => {
-    const known = made.get(from)
+  type Made = WeakMap<From, { key: string; value: Value }>
+  // Screens ask with waiting marked, and the door without. Neither may push out the other's.
+  const [marked, unmarked]: [Made, Made] = [new WeakMap(), new WeakMap()]
+  return (from: From, entries: Entry[], markWaiting: boolean, make: () => Value): Value => {
+    const made = markWaiting ? marked : unmarked
+    const [known, key] = [made.get(from), keyOf(entries, markWaiting)]
     const value = known?.key === key ? known.value : make()
     made.set(from, { key, value })
     return value
@@ -51,19 +57,35 @@ function lastMade<From extends object, Value>() {
 const lastRow = lastMade<RosterRow, ShownRow>()
 const lastSession = lastMade<SessionDetail, ShownSession>()
 
+const aheadOf = (session: SessionDetail, queue: Entry[]) =>
+  queue.filter((entry) => entry.sessionId === session.id && isAhead(entry, session.version))
+
+const showRow = (row: RosterRow, entries: Entry[], markWaiting: boolean): ShownRow =>
+  entries.length === 0 || row.status === 'cancelled'
+    ? row
+    : lastRow(row, entries, markWaiting, () => overlayRow(row, entries, markWaiting))
+
+/** One row of `overlay`, without the work for the others. */
+export function overlayBooking(
+  session: SessionDetail,
+  bookingId: string,
+  queue: Entry[],
+  markWaiting: boolean,
+): ShownRow | undefined {
+  const row = session.roster.find((one) => one.bookingId === bookingId)
+  const own = queue.filter((entry) => entry.bookingId === bookingId)
+  return row && showRow(row, aheadOf(session, own), markWaiting)
+}
+
 /**
  * A roster with this phone's queue laid over it. Whatever the queue didn't change since the last
  * call is the same object as before, so a tap redraws one row however long the roster is.
  */
 export function overlay(session: SessionDetail, queue: Entry[], markWaiting = false): ShownSession {
-  const ahead = queue.filter(
-    (entry) => entry.sessionId === session.id && isAhead(entry, session.version),
-  )
+  const ahead = aheadOf(session, queue)
   if (ahead.length === 0) return session
-  const keyOf = (entries: Entry[]) =>
-    entries.map((entry) => `${entry.id}${markWaiting && isWaiting(entry)}`).join()
 
-  return lastSession(session, keyOf(ahead), () => {
+  return lastSession(session, ahead, markWaiting, () => {
     const byBooking = new Map<string, Entry[]>()
     for (const entry of ahead)
       byBooking.set(entry.bookingId, [...(byBooking.get(entry.bookingId) ?? []), entry])
@@ -71,9 +93,7 @@ export function overlay(session: SessionDetail, queue: Entry[], markWaiting = fa
     const { capacity } = session
     let { booked, arrived } = session
     const roster = session.roster.map((row) => {
-      const entries = byBooking.get(row.bookingId)
-      if (!entries || row.status === 'cancelled') return row
-      const shown = lastRow(row, keyOf(entries), () => overlayRow(row, entries, markWaiting))
+      const shown = showRow(row, byBooking.get(row.bookingId) ?? [], markWaiting)
       booked += Number(holdsPlace(shown.status)) - Number(holdsPlace(row.status))
       arrived += Number(shown.status === 'checkedIn') - Number(row.status === 'checkedIn')
       return shown

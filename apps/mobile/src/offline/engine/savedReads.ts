@@ -1,13 +1,8 @@
 import { DAY, type SessionDetail } from '@business-day/shared'
+import { replaceEqualDeep } from '@tanstack/react-query'
 import type { ReadsOnDisk } from './readsOnDisk'
 import { nameOf, savedIn, type Saved, type Store } from './state'
 import type { Surroundings } from './surroundings'
-
-/** Keeps the objects of rows that didn't change, so that a list redraws only those that did. */
-function reuseRows(fresh: SessionDetail, known: SessionDetail): SessionDetail {
-  const knownRows = new Map(known.roster.map((row) => [JSON.stringify(row), row]))
-  return { ...fresh, roster: fresh.roster.map((row) => knownRows.get(JSON.stringify(row)) ?? row) }
-}
 
 /** The last that the server said: in memory for the screens, and on disk for a cold start. */
 export function createSavedReads(
@@ -46,7 +41,11 @@ export function createSavedReads(
   }
 
   function change(added: Saved[], droppedNames: string[] = []): Promise<void> {
-    const all = cleared ? [] : [...Object.values(reads()), ...added.filter((one) => !isBehind(one))]
+    // What didn't change keeps its objects, so that a list redraws only the rows that did.
+    const fresh = added
+      .filter((one) => !isBehind(one))
+      .map((one) => replaceEqualDeep(reads()[nameOf(one)], one))
+    const all = cleared ? [] : [...Object.values(reads()), ...fresh]
     const kept = all.flatMap(stillWanted).filter((one) => !droppedNames.includes(nameOf(one)))
     store.setState({ reads: Object.fromEntries(kept.map((one) => [nameOf(one), one])) })
     return disk.mirror(() => Object.values(reads()))
@@ -61,11 +60,7 @@ export function createSavedReads(
 
     saveRosters: (sessions: SessionDetail[], goneIds: string[] = []) =>
       change(
-        sessions.map((fresh) => {
-          const known = roster(fresh.id)
-          const data = known ? reuseRows(fresh, known) : fresh
-          return { kind: 'roster', id: fresh.id, savedAt: now(), data }
-        }),
+        sessions.map((data) => ({ kind: 'roster', id: data.id, savedAt: now(), data })),
         goneIds.map((id) => nameOf({ kind: 'roster', id })),
       ),
 
