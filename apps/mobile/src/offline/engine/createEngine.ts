@@ -48,7 +48,7 @@ export function createEngine(world: Surroundings) {
 
   async function load() {
     const [saved] = await Promise.all([disk.load().catch(() => []), queue.load()])
-    await reads.save(saved)
+    await reads.restore(saved)
     await dropFinished(queue, reads)
   }
 
@@ -109,7 +109,7 @@ export function createEngine(world: Surroundings) {
         void sender.send()
       } else if (disk.owns(key)) {
         const saved = await disk.read(key)
-        if (saved) await reads.save([saved])
+        if (saved) await reads.restore([saved])
       }
     }),
 

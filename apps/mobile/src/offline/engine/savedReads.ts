@@ -41,25 +41,30 @@ export function createSavedReads(
   }
 
   function change(added: Saved[], droppedNames: string[] = []): Promise<void> {
-    // What didn't change keeps its objects, so that a list redraws only the rows that did.
-    const fresh = added
-      .filter((one) => !isBehind(one))
-      .map((one) => replaceEqualDeep(reads()[nameOf(one)], one))
-    const all = cleared ? [] : [...Object.values(reads()), ...fresh]
+    const all = cleared ? [] : [...Object.values(reads()), ...added.filter((one) => !isBehind(one))]
     const kept = all.flatMap(stillWanted).filter((one) => !droppedNames.includes(nameOf(one)))
     store.setState({ reads: Object.fromEntries(kept.map((one) => [nameOf(one), one])) })
     return disk.mirror(() => Object.values(reads()))
   }
 
+  /** What didn't change keeps its objects, so that a list redraws only the rows that did. */
+  const save = (fresh: Saved[], droppedNames?: string[]) =>
+    change(
+      fresh.map((one) => replaceEqualDeep(reads()[nameOf(one)], one)),
+      droppedNames,
+    )
+
   return {
     reads,
     roster,
     /** Shows the reads at once, and resolves when the disk has caught up. */
-    save: change,
+    save,
+    /** Shows what was just read from the disk, as it is, so that it isn't written back. */
+    restore: change,
     tidy: () => change([]),
 
     saveRosters: (sessions: SessionDetail[], goneIds: string[] = []) =>
-      change(
+      save(
         sessions.map((data) => ({ kind: 'roster', id: data.id, savedAt: now(), data })),
         goneIds.map((id) => nameOf({ kind: 'roster', id })),
       ),
