@@ -6,6 +6,7 @@ import type { RequestHandler } from 'express'
 import helmet from 'helmet'
 import { AppModule } from './app.module'
 import type { Surroundings } from './core/core.module'
+import { QuickExpressAdapter } from './http/express-adapter'
 import { webApp } from './http/web-app'
 
 const securityHeaders = helmet({
@@ -46,11 +47,15 @@ export async function createApp(
   surroundings: Surroundings,
   webDir?: string,
 ): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.using(surroundings), {
-    logger: false,
-    bodyParser: false,
-    abortOnError: false,
-  })
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.using(surroundings),
+    new QuickExpressAdapter(),
+    {
+      logger: false,
+      bodyParser: false,
+      abortOnError: false,
+    },
+  )
   app.disable('etag')
   app.set('trust proxy', surroundings.settings.trustProxy ?? false)
   app.use(securityHeaders, stampAndLog(surroundings))

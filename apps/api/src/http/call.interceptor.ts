@@ -11,6 +11,7 @@ import { Events } from '../core/events'
 import { routeOf, type CallResponse } from './handle'
 import { Idempotency } from './idempotency'
 import { readInput } from './input'
+import { replyJson } from './reply-json'
 
 /** Checks a call's input, runs a write once in a transaction, and builds the reply from its schema. */
 @Injectable()
@@ -36,12 +37,17 @@ export class CallInterceptor implements NestInterceptor {
       response,
     }
     response.locals.call = call
-    const answer = async () => {
-      const result: unknown = await lastValueFrom(next.handle())
-      return route.reply === 'file' ? result : route.reply.parse(result)
+    const { reply: schema } = route
+    const handle = (): Promise<unknown> => lastValueFrom(next.handle())
+    if (route.method === 'GET') {
+      const result = await handle()
+      if (schema === 'file') return result
+      const json = replyJson(schema, result)
+      response.type('json')
+      return json
     }
-    if (route.method === 'GET') return answer()
 
+    const answer = async () => (schema === 'file' ? handle() : schema.parse(await handle()))
     const reply = await (route.ownTransactions ? answer() : this.idempotency.once(call, answer))
     if (call.actor) await this.events.emit('businessChanged', { businessId: call.actor.businessId })
     return reply

@@ -12,7 +12,7 @@ import { locations } from '../locations/locations.tables'
 import { blockedBy } from './blocked-by'
 import { sessions } from './sessions.tables'
 
-/** Everything a summary is made from, in the order that `Facts` names it. */
+/** Everything a summary is made from, as one line in the order that `Facts` names it. */
 const facts = sql<string>`json_build_array(
   sessions.id, sessions.version, sessions.activity_id, activities.name, activities.price_minor,
   sessions.location_id, locations.name, sessions.starts_at, sessions.ends_at, sessions.capacity,
@@ -55,6 +55,15 @@ export const selectSummaries = (db: Database) =>
     .innerJoin(activities, eq(activities.id, sessions.activityId))
     .innerJoin(locations, eq(locations.id, sessions.locationId))
 
+/** A list in order of start as one text, which is far cheaper to receive than rows. */
+export const summaryLines = (condition: SQL | undefined) => sql<string | null>`(
+  select string_agg(${facts}, chr(10) order by sessions.starts_at, sessions.id)
+  from sessions
+    join activities on activities.id = sessions.activity_id
+    join locations on locations.id = sessions.location_id
+  where ${condition}
+)`
+
 type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number]
 
 function summarise({ businessId, facts }: SummaryRow, zone: string): SessionSummary {
@@ -84,6 +93,9 @@ const remembered = remembering<SessionSummary>(5000)
 
 export const toSummary = (row: SummaryRow, zone: string) =>
   remembered(zone + row.facts, () => summarise(row, zone))
+
+export const toSummaries = (lines: string | null, { businessId, timeZone }: Tenant) =>
+  lines?.split('\n').map((facts) => toSummary({ businessId, facts }, timeZone)) ?? []
 
 @Injectable()
 export class SessionSummaries {

@@ -14,8 +14,7 @@ import {
   todayAndTomorrow,
   withinScope,
 } from '../sessions/session-filters'
-import { selectSummaries, toSummary } from '../sessions/session-summaries'
-import { sessions } from '../sessions/sessions.tables'
+import { summaryLines, toSummaries } from '../sessions/session-summaries'
 import { needQueries } from './need-queries'
 import { needValues, toNeeds } from './needs'
 
@@ -42,35 +41,34 @@ function dayOf(date: string, zone: string, summaries: SessionSummary[]): Busines
 
 @Injectable()
 export class TodayService {
-  private readonly sessionsInSpan
-  private readonly needsAndSetup
+  private readonly read
 
   constructor(
     db: Database,
     private readonly clock: Clock,
   ) {
-    this.sessionsInSpan = selectSummaries(db)
-      .where(and(inBusiness, overlappingSpan, withinScope))
-      .orderBy(sessions.startsAt, sessions.id)
-      .prepare('today_sessions')
-    this.needsAndSetup = prepareRow(db, 'today_needs', { ...needQueries, setup })
+    this.read = prepareRow(db, 'today', {
+      ...needQueries,
+      setup,
+      sessions: summaryLines(and(inBusiness, overlappingSpan, withinScope)),
+    })
   }
 
   async today(actor: Actor): Promise<Today> {
     const now = this.clock.now()
     const zone = actor.timeZone
     const date = localDate(now, zone)
-    const scope = scopeValues(actor)
-    const [rows, needs] = await Promise.all([
-      this.sessionsInSpan.execute({ ...scope, ...spanValues(todayAndTomorrow(now, zone)) }),
-      this.needsAndSetup({ ...scope, ...needValues(actor, now) }),
-    ])
-    const summaries = rows.map((row) => toSummary(row, zone))
+    const row = await this.read({
+      ...scopeValues(actor),
+      ...spanValues(todayAndTomorrow(now, zone)),
+      ...needValues(actor, now),
+    })
+    const summaries = toSummaries(row.sessions, actor)
     return {
       ...dayOf(date, zone, summaries),
       tomorrow: dayOf(addDays(date, 1), zone, summaries),
-      needsYou: toNeeds(needs, zone, now),
-      setup: needs.setup,
+      needsYou: toNeeds(row, zone, now),
+      setup: row.setup,
     }
   }
 }
