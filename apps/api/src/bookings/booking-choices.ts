@@ -8,7 +8,7 @@ import {
   type SessionSummary,
 } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
-import { and, eq, gt, gte, sql } from 'drizzle-orm'
+import { and, eq, gte, sql } from 'drizzle-orm'
 import { Clock } from '../core/clock'
 import { found } from '../core/errors'
 import { instantIn } from '../core/zones'
@@ -18,6 +18,7 @@ import { Database } from '../database/database'
 import type { Actor, Tenant } from '../http/handle'
 import { Entitlements } from '../products/entitlements'
 import { readCustomer } from '../products/hold-customer'
+import { endingAfter } from '../sessions/session-filters'
 import { selectSummaries, SessionSummaries, toSummary } from '../sessions/session-summaries'
 import { sessions } from '../sessions/sessions.tables'
 import { BookingStore, toBooking } from './booking-store'
@@ -93,7 +94,7 @@ export class BookingChoices {
         .where(
           and(
             eq(sessions.businessId, businessId),
-            gt(sessions.endsAt, new Date(now)),
+            endingAfter(new Date(now)),
             from ? gte(sessions.startsAt, instantIn(from, timeZone)) : undefined,
             activityId ? eq(sessions.activityId, activityId) : undefined,
             next ? after(next) : undefined,

@@ -69,5 +69,5 @@ export const bookingEvents = pgTable(
     byCustomer: boolean().notNull().default(false),
     at: instant().notNull(),
   },
-  (t) => [pointsAt(t.businessId, t.bookingId, bookings), index().on(t.bookingId)],
+  (t) => [pointsAt(t.businessId, t.bookingId, bookings), index().on(t.businessId, t.bookingId)],
 )

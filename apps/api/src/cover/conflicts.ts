@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm'
-import { assignedTo } from '../sessions/session-filters'
+import { assignedTo, LONGEST_MS } from '../sessions/session-filters'
 
 /** For a row of `sessions`: whether a person has time off while it runs. */
 export const isOff = (userId: SQL | string) => sql<boolean>`exists (
@@ -14,8 +14,11 @@ export const conflictsOf = (userId: SQL | string) => ({
   timeOff: isOff(userId),
   // In any business: one person can't be in two places.
   teaching: sql<boolean>`exists (
-    select from session_staff s join sessions other on other.id = s.session_id
-    where s.user_id = ${userId} and other.status = 'scheduled'
+    select from memberships m
+      join sessions other on other.business_id = m.business_id
+      join session_staff s on s.session_id = other.id and s.user_id = m.user_id
+    where m.user_id = ${userId} and other.status = 'scheduled'
+      and other.starts_at >= sessions.starts_at - ${sql.raw(`interval '${LONGEST_MS} ms'`)}
       and other.ends_at > sessions.starts_at and other.starts_at < sessions.ends_at
   )`,
 })

@@ -32,10 +32,11 @@ export class CustomerExport {
         tenant,
         batch.map(({ id }) => id),
       )
-      const active = held.filter(({ status }) => status === 'active')
+      const active = new Map(batch.map(({ id }) => [id, [] as Entitlement[]]))
+      for (const one of held) if (one.status === 'active') active.get(one.customerId)?.push(one)
       yield writeRows(
         batch.flatMap(({ id, name, email, phone, notes }) => {
-          const theirs = active.filter(({ customerId }) => customerId === id).map(cellsOf)
+          const theirs = active.get(id)?.map(cellsOf) ?? []
           return (theirs.length ? theirs : [['', '', '']]).map((cells) => [
             name,
             email,

@@ -10,13 +10,16 @@ import { ProductsService } from '../products/products.service'
 import { everyCustomer } from './every-customer'
 import { ImportRuns } from './import-runs'
 import { ImportWriter } from './import-writer'
-import { PeopleIndex } from './people-index'
+import { mightBeAmong, PeopleIndex } from './people-index'
 import { planImport } from './plan'
 
 const SAMPLE = 5
 
 /** Small, because a check-in waits behind each batch for the embedded database's one connection. */
 const BATCH = 50
+
+/** Up to this many are looked up by contact. For more, reading every customer once is quicker. */
+const SHORT_LIST = 500
 
 /** From this many on, the planner's picture of the table is too old for a fast search. */
 const WORTH_ANALYSING = 1000
@@ -43,7 +46,7 @@ export class CustomerImport implements OnModuleDestroy {
 
   async preview(tenant: Tenant, file: Uint8Array, options: ImportOptions): Promise<ImportPreview> {
     const { people, ...plan } = await this.plan(tenant, file, options)
-    const customers = await this.indexCustomers(tenant)
+    const customers = await this.indexCustomers(tenant, people)
     let known = 0
     for await (const batch of inBatches(people))
       known += batch.filter((person) => customers.find(person)).length
@@ -76,15 +79,16 @@ export class CustomerImport implements OnModuleDestroy {
     })
   }
 
-  private async indexCustomers({ businessId }: Tenant): Promise<PeopleIndex<string>> {
+  private async indexCustomers({ businessId }: Tenant, people: ImportedPerson[]) {
+    const only = people.length <= SHORT_LIST ? mightBeAmong(people) : undefined
     const index = new PeopleIndex<string>()
-    for await (const batch of everyCustomer(this.db, businessId))
+    for await (const batch of everyCustomer(this.db, businessId, only))
       for (const customer of batch) index.add(customer, customer.id)
     return index
   }
 
   private async save(tenant: Tenant, runId: string, people: ImportedPerson[]): Promise<void> {
-    const customers = await this.indexCustomers(tenant)
+    const customers = await this.indexCustomers(tenant, people)
     const writer = new ImportWriter(this.db, tenant, this.clock.date())
     for await (const batch of inBatches(people)) {
       const matched = batch.map((person) => ({ ...person, knownId: customers.find(person) }))

@@ -1,4 +1,6 @@
-import { nameKey } from '../customers/contact'
+import { inArray, or } from 'drizzle-orm'
+import { nameKey, searchTextOf } from '../customers/contact'
+import { customers } from '../customers/customers.tables'
 
 interface Contact {
   name: string
@@ -11,6 +13,23 @@ function keysOf({ name, email, phone }: Contact): string[] {
   const contacts = [email, phone].filter(Boolean)
   return contacts.length > 0 ? contacts.map((contact) => `${key}\n${contact}`) : [key]
 }
+
+/** A condition on customers that lets through all whom an index could match with `people`. */
+export const mightBeAmong = (people: Contact[]) =>
+  or(
+    inArray(
+      customers.email,
+      people.flatMap(({ email }) => email ?? []),
+    ),
+    inArray(
+      customers.phone,
+      people.flatMap(({ phone }) => phone ?? []),
+    ),
+    inArray(
+      customers.searchText,
+      people.map(({ name }) => searchTextOf({ name })),
+    ),
+  )
 
 /**
  * Finds the same person: the same name, with the same e-mail or phone or with neither on both

@@ -28,7 +28,8 @@ export async function openPostgres(
   const config = {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
-    options: '-c timezone=UTC -c jit=off',
+    // The default page cost is a spinning disk's, and makes a large table be read whole for 500 rows.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
   }
   await migrateUnderLock(config, migrationsFolder)
 

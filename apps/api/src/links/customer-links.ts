@@ -28,8 +28,12 @@ export class CustomerLinks {
     private readonly settings: Settings,
     events: Events,
   ) {
-    events.on('customerDeleted', ({ customerId }) =>
-      db.orm.delete(customerLinks).where(eq(customerLinks.customerId, customerId)),
+    events.on('customerDeleted', ({ businessId, customerId }) =>
+      db.orm
+        .delete(customerLinks)
+        .where(
+          and(eq(customerLinks.businessId, businessId), eq(customerLinks.customerId, customerId)),
+        ),
     )
   }
 

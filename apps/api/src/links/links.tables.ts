@@ -16,5 +16,5 @@ export const customerLinks = pgTable(
     /** The booking, form request or payment request. */
     targetId: uuid().notNull().unique(),
   },
-  (t) => [pointsAt(t.businessId, t.customerId, customers), index().on(t.customerId)],
+  (t) => [pointsAt(t.businessId, t.customerId, customers), index().on(t.businessId, t.customerId)],
 )

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common'
-import { and, eq, gt, inArray } from 'drizzle-orm'
+import { and, eq, inArray } from 'drizzle-orm'
 import { Clock } from '../core/clock'
 import { Events } from '../core/events'
 import { CoverService } from '../cover/cover.service'
@@ -7,7 +7,7 @@ import { Database } from '../database/database'
 import type { Actor } from '../http/handle'
 import { SessionLocks } from '../sessions/session-locks'
 import { sessions, sessionStaff } from '../sessions/sessions.tables'
-import { assignedTo } from '../sessions/session-filters'
+import { assignedTo, endingAfter } from '../sessions/session-filters'
 import type { Plan } from './plan-review'
 import { lockTimetable } from './timetable-lock'
 
@@ -50,7 +50,7 @@ export class Assignments {
       .where(
         and(
           eq(sessions.businessId, businessId),
-          gt(sessions.endsAt, this.clock.date()),
+          endingAfter(this.clock.date()),
           assignedTo(userId),
         ),
       )

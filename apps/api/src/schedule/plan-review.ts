@@ -14,6 +14,7 @@ import { refused } from '../core/errors'
 import { local } from '../core/zones'
 import { Database } from '../database/database'
 import type { Tenant } from '../http/handle'
+import { endingAfter } from '../sessions/session-filters'
 import { SessionSummaries } from '../sessions/session-summaries'
 import { sessions } from '../sessions/sessions.tables'
 import { unavailability } from '../unavailability/unavailability.tables'
@@ -34,11 +35,10 @@ export const slotOf = ({ start, end, locationId, staffIds }: SessionSummary): Sl
   staffIds,
 })
 
-const within = (table: typeof sessions | typeof unavailability, plans: Plan[]) =>
-  and(
-    gt(table.endsAt, new Date(Math.min(...plans.map(({ startsAt }) => +startsAt)))),
-    lt(table.startsAt, new Date(Math.max(...plans.map(({ endsAt }) => +endsAt)))),
-  )
+const spanOf = (plans: Plan[]) => ({
+  from: new Date(Math.min(...plans.map(({ startsAt }) => +startsAt))),
+  to: new Date(Math.max(...plans.map(({ endsAt }) => +endsAt))),
+})
 
 /** What the two sessions both need at once: the room and people, by name. */
 const sharedWith = (slot: Slot, other: SessionSummary) =>
@@ -65,11 +65,18 @@ export class PlanReview {
    * to them. What already overlapped a session doesn't count, so a flagged one can be put right.
    */
   async settle(tenant: Tenant, plans: Plan[], warn = false): Promise<Plan[]> {
+    const { from, to } = spanOf(plans)
     const absences = await this.db.orm
       .select({ entry: unavailability, name: staffName })
       .from(unavailability)
       .leftJoin(users, eq(users.id, unavailability.userId))
-      .where(and(eq(unavailability.businessId, tenant.businessId), within(unavailability, plans)))
+      .where(
+        and(
+          eq(unavailability.businessId, tenant.businessId),
+          gt(unavailability.endsAt, from),
+          lt(unavailability.startsAt, to),
+        ),
+      )
 
     const kept: Plan[] = []
     const warnings: string[] = []
@@ -111,9 +118,15 @@ export class PlanReview {
 
   private async clashes(tenant: Tenant, plans: Plan[]): Promise<string[]> {
     const ids = plans.map(({ id }) => id)
+    const { from, to } = spanOf(plans)
     const others = await this.summaries.where(
       tenant,
-      and(eq(sessions.status, 'scheduled'), within(sessions, plans), notInArray(sessions.id, ids)),
+      and(
+        eq(sessions.status, 'scheduled'),
+        endingAfter(from),
+        lt(sessions.startsAt, to),
+        notInArray(sessions.id, ids),
+      ),
     )
     const timed = others.map((other) => ({ other, slot: slotOf(other) }))
     return plans.flatMap((plan) =>

@@ -45,6 +45,6 @@ export const sessionStaff = pgTable(
     primaryKey({ columns: [t.sessionId, t.userId] }),
     pointsAt(t.businessId, t.sessionId, sessions),
     pointsAtMember(t.businessId, t.userId),
-    index().on(t.userId),
+    index().on(t.businessId, t.userId),
   ],
 )

@@ -21,7 +21,7 @@ import { owned } from '../database/columns'
 import { Database } from '../database/database'
 import type { Actor } from '../http/handle'
 import { locations } from '../locations/locations.tables'
-import { assignedTo } from '../sessions/session-filters'
+import { assignedTo, endingAfter } from '../sessions/session-filters'
 import { checkReferences } from '../schedule/references'
 import { lockTimetable } from '../schedule/timetable-lock'
 import { SessionLocks } from '../sessions/session-locks'
@@ -108,7 +108,7 @@ export class UnavailabilityService {
       .where(
         and(
           eq(sessions.businessId, businessId),
-          gt(sessions.endsAt, absence.startsAt),
+          endingAfter(absence.startsAt),
           lt(sessions.startsAt, absence.endsAt),
           absence.locationId ? eq(sessions.locationId, absence.locationId) : undefined,
           absence.userId ? assignedTo(absence.userId) : undefined,
