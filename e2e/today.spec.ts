@@ -58,21 +58,22 @@ test('every kind of “Needs you” item opens the place where it is fixed', asy
   }
 })
 
-test('rows stay under the finger when the offline banner appears in the middle of a queue', async ({
-  page,
-  server,
-  studio,
-}) => {
-  const session = await studio.addSession({ capacity: 12 })
-  for (const letter of 'ABCDEFGHIJKL') await studio.book(session, `Guest ${letter}`)
-  await openAs(page, server, studio.owner, `/sessions/${session.id}`)
-  const next = button(page, 'Check in Guest C')
-  const { y } = await next.boundingBox()
-  await button(page, 'Check in Guest B').tap()
-  await page.context().setOffline(true)
-  await expect(text(page, 'Offline')).toBeVisible()
-  await expect.poll(async () => (await next.boundingBox()).y).toBe(y)
-})
+for (const people of ['ABC', 'ABCDEFGHIJKL'])
+  test(`${people.length} rows stay under the finger when the offline banner appears in mid-queue`, async ({
+    page,
+    server,
+    studio,
+  }) => {
+    const session = await studio.addSession({ capacity: 12 })
+    for (const letter of people) await studio.book(session, `Guest ${letter}`)
+    await openAs(page, server, studio.owner, `/sessions/${session.id}`)
+    const next = button(page, 'Check in Guest C')
+    const { y } = await next.boundingBox()
+    await button(page, 'Check in Guest B').tap()
+    await page.context().setOffline(true)
+    await expect(text(page, 'Offline')).toBeVisible()
+    expect((await next.boundingBox()).y).toBe(y)
+  })
 
 for (const [colorScheme, width] of [
   ['light', 390],

@@ -30,6 +30,8 @@ export function TabsNavigator() {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.quiet,
+        // Four larger labels don't fit across a phone. iOS makes the same choice for its own tabs.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...typography.label, fontSize: 12 },
         tabBarStyle: {
           height: BAR_HEIGHT + insets.bottom,

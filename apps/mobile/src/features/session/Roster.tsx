@@ -10,9 +10,7 @@ import { Empty } from '@/components/States'
 import { doorIsOpen } from '@/features/today/standing'
 import type { ShownSession } from '@/offline'
 import { spacing, themedStyles } from '@/theme'
-import type { Person } from './PersonRow'
 import { RosterList } from './RosterList'
-import { useHoldStill } from './useHoldStill'
 import { useSteadyRows } from './useSteadyRows'
 
 const filters = {
@@ -49,7 +47,6 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
   const { may } = useMembership()
   const [filter, setFilter] = useState<Filter>('all')
   const [query, setQuery] = useState<string>()
-  const { list, onTouchStart, onLayout } = useHoldStill<Person>()
   const searching = query !== undefined
   const rows = useSteadyRows(session.roster, [tidied, filter, query].join(), ({ name, status }) =>
     searching ? filters.all.has(status) && matchesSearch(name, query) : filters[filter].has(status),
@@ -61,7 +58,7 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
   const mayAdd = may('book') && session.status === 'scheduled' && (searching || filter === 'all')
 
   return (
-    <Stack grow gap="xs" onTouchStart={onTouchStart} onLayout={onLayout}>
+    <Stack grow gap="xs">
       <Stack row gap="sm" style={styles.tools}>
         <Stack grow>
           {searching ? (
@@ -94,7 +91,6 @@ export function Roster({ session, now, tidied, onCheckIn, onOpen, onRefresh }: P
         <RosterList
           // A new view starts from its top.
           key={filter}
-          ref={list}
           rows={rows}
           sessionId={session.id}
           doorOpen={doorIsOpen(session, now)}

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
-import { useCallback, type Ref } from 'react'
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list'
+import { useCallback } from 'react'
 import { View } from 'react-native'
 import { useMembership } from '@/api/account'
 import { Divider } from '@/components/Card'
@@ -8,7 +8,6 @@ import { radius, spacing, themedStyles } from '@/theme'
 import { PersonRow, type Person } from './PersonRow'
 
 interface Props {
-  ref: Ref<FlashListRef<Person>>
   rows: Person[]
   sessionId: string
   doorOpen: boolean
@@ -17,15 +16,7 @@ interface Props {
   onRefresh: () => Promise<unknown>
 }
 
-export function RosterList({
-  ref,
-  rows,
-  sessionId,
-  doorOpen,
-  onCheckIn,
-  onOpen,
-  onRefresh,
-}: Props) {
+export function RosterList({ rows, sessionId, doorOpen, onCheckIn, onOpen, onRefresh }: Props) {
   const styles = useStyles()
   const { currency } = useMembership().business
   const refreshControl = usePullToRefresh(onRefresh)
@@ -49,7 +40,6 @@ export function RosterList({
   )
   return (
     <FlashList
-      ref={ref}
       data={rows}
       keyExtractor={({ bookingId }) => bookingId}
       keyboardShouldPersistTaps="handled"

@@ -3,6 +3,8 @@ import { router } from 'expo-router'
 import { StyleSheet } from 'react-native'
 import { useMembership } from '@/api/account'
 import { Button } from '@/components/Button'
+import { Stack } from '@/components/Stack'
+import { useCramped } from '@/components/useCramped'
 import { spacing } from '@/theme'
 
 interface Props {
@@ -14,17 +16,18 @@ interface Props {
 
 export function SessionFooter({ session, now, onAdd, onWaitingList }: Props) {
   const mayBook = useMembership().may('book')
+  const cramped = useCramped()
   const unbookable = whyUnbookable(session, now)
   const offersWaitingList = mayBook && (unbookable?.code === 'full' || session.waiting > 0)
   const fit = [styles.button, offersWaitingList && styles.third]
   return (
-    <>
+    <Stack row wrap gap="sm">
       {mayBook && (
         <Button
           grow
           kind="outline"
           icon="add"
-          label={offersWaitingList ? 'Add' : 'Add booking'}
+          label={offersWaitingList || cramped ? 'Add' : 'Add booking'}
           aria-label="Add booking"
           disabled={unbookable !== undefined}
           onPress={onAdd}
@@ -47,7 +50,7 @@ export function SessionFooter({ session, now, onAdd, onWaitingList }: Props) {
         onPress={() => router.push(`/scan?sessionId=${session.id}`)}
         style={fit}
       />
-    </>
+    </Stack>
   )
 }
 

@@ -4,6 +4,7 @@ import {
   clockOf,
   offsetOf,
   plural,
+  refusalWords,
   shortBy,
   whyUnbookable,
   type SessionSummary,
@@ -12,11 +13,15 @@ import { Notice } from '@/components/Notice'
 import { hasEnded } from '@/features/today/standing'
 import { whenOf } from '@/offline'
 
-/** Why this session can't be run as usual just now. */
-export function SessionNotices({ session, now }: { session: SessionSummary; now: number }) {
-  const unbookable = whyUnbookable(session, now)
-  if (unbookable?.code === 'sessionCancelled')
-    return <Notice tone="bad" message={unbookable.message} />
+interface Props {
+  session: SessionSummary
+  now: number
+}
+
+/** Why nobody can be checked in just now. */
+export function DoorNotice({ session, now }: Props) {
+  if (session.status === 'cancelled')
+    return <Notice tone="bad" message={refusalWords.sessionCancelled.message} />
   if (hasEnded(session, now))
     return (
       <Notice
@@ -24,24 +29,25 @@ export function SessionNotices({ session, now }: { session: SessionSummary; now:
         message={`Ended at ${clockOf(session.end)}. Check-in is closed.`}
       />
     )
+  if (now >= checkInOpensAt(session)) return null
   const opens = whenOf(atOffset(checkInOpensAt(session), offsetOf(session.start)), now)
+  return <Notice icon="time-outline" message={`Check-in opens at ${opens}.`} />
+}
+
+/** What stops bookings, or what the session lacks. */
+export function BookingNotice({ session, now }: Props) {
+  const unbookable = whyUnbookable(session, now)
+  if (unbookable && unbookable.code === session.blockedBy)
+    return (
+      <Notice tone="warning" message={`${unbookable.message} Those booked can still check in.`} />
+    )
   const short = shortBy(session, now)
+  if (short === 0) return null
   return (
-    <>
-      {session.blockedBy && unbookable ? (
-        <Notice tone="warning" message={`${unbookable.message} Those booked can still check in.`} />
-      ) : (
-        short > 0 && (
-          <Notice
-            tone="warning"
-            icon="people-outline"
-            message={`${plural(short, 'person', 'people')} short of its minimum of ${session.minimum}.`}
-          />
-        )
-      )}
-      {now < checkInOpensAt(session) && (
-        <Notice icon="time-outline" message={`Check-in opens at ${opens}.`} />
-      )}
-    </>
+    <Notice
+      tone="warning"
+      icon="people-outline"
+      message={`${plural(short, 'person', 'people')} short of its minimum of ${session.minimum}.`}
+    />
   )
 }

@@ -12,13 +12,14 @@ import { useMembership } from '@/api/account'
 import { useNow } from '@/api/useNow'
 import { IconButton } from '@/components/Button'
 import { Screen } from '@/components/Screen'
+import { Stack } from '@/components/Stack'
 import { Loaded } from '@/components/States'
 import { SyncBanner, useCheckInTap } from '@/features/sync'
 import { placeAndStaff } from '@/features/today/standing'
 import { useRoster } from '@/offline'
 import { Roster } from './Roster'
 import { SessionFooter } from './SessionFooter'
-import { SessionNotices } from './SessionNotices'
+import { BookingNotice, DoorNotice } from './SessionNotices'
 import { SessionSheet, type SheetName } from './SessionSheet'
 
 function subtitleOf(session: SessionSummary, now: number): string {
@@ -72,20 +73,25 @@ export function SessionScreen() {
       }
       footer={
         runs && (
-          <SessionFooter
-            session={session}
-            now={now}
-            onAdd={() => setSheet('add')}
-            onWaitingList={() => setSheet('waiting')}
-          />
+          // These come and go in the middle of a queue. Above the roster, they would move its rows.
+          <Stack grow gap="sm">
+            <BookingNotice session={session} now={now} />
+            <SyncBanner sessionId={id} />
+            <SessionFooter
+              session={session}
+              now={now}
+              onAdd={() => setSheet('add')}
+              onWaitingList={() => setSheet('waiting')}
+            />
+          </Stack>
         )
       }
     >
-      <SyncBanner sessionId={id} />
+      {!runs && <SyncBanner sessionId={id} />}
       <Loaded read={read}>
         {(shown) => (
           <>
-            <SessionNotices session={shown} now={now} />
+            <DoorNotice session={shown} now={now} />
             <Roster
               session={shown}
               now={now}

@@ -12,6 +12,7 @@ import { Stack } from '@/components/Stack'
 import { Empty } from '@/components/States'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
+import { useCramped } from '@/components/useCramped'
 import type { ShownToday } from '@/offline'
 import { spacing, touch } from '@/theme'
 import { filterDay, type DayFilter } from './filters'
@@ -25,6 +26,7 @@ const FIRST_SCREENFUL = 8
 export function DayList({ today }: { today: ShownToday }) {
   const { user } = useMembership()
   const now = useNow()
+  const cramped = useCramped()
   const [showsEarlier, setShowsEarlier] = useState(false)
   const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL)
   // Closing the chips clears them, so a filter is never at work unseen.
@@ -56,7 +58,7 @@ export function DayList({ today }: { today: ShownToday }) {
       {today.sessions.length === 0 ? (
         <NoSessions ready={today.setup.hasSession} />
       ) : (
-        <Stack gap="none" style={styles.top}>
+        <Stack gap="none" style={!cramped && styles.top}>
           <SectionTitle title="Now and next">
             <Stack row gap="none">
               {earlier.length > 0 && (

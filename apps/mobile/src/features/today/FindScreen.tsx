@@ -71,7 +71,7 @@ function Results({ rosters, query }: { rosters: ShownSession[]; query: string })
       <ListCard>
         {matches.slice(0, MOST_SHOWN).map(({ session, person }) => (
           <PersonRow
-            key={person.bookingId}
+            key={session.id + person.bookingId}
             person={person}
             sessionId={session.id}
             currency={business.currency}
