@@ -2,12 +2,11 @@ import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import type { ReactNode } from 'react'
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form'
-import { Button } from '../Button'
 import type { HeaderProps } from '../Header'
-import { Notice } from '../Notice'
 import { Screen } from '../Screen'
 import { Stack } from '../Stack'
 import { confirmDiscard } from './confirmDiscard'
+import { SubmitButton } from './SubmitButton'
 import { useSubmit } from './useSubmit'
 
 interface Props<Input extends FieldValues, Output> extends HeaderProps {
@@ -31,7 +30,8 @@ export function FormScreen<Input extends FieldValues, Output>({
   children,
   ...header
 }: Props<Input, Output>) {
-  const { submit, failure, isSubmitting, isDirty } = useSubmit(form, onSubmit)
+  const submission = useSubmit(form, onSubmit)
+  const { submit, isSubmitting, isDirty } = submission
   const navigation = useNavigation()
   usePreventRemove(askBeforeLeaving && isDirty && !isSubmitting, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action)
@@ -43,12 +43,7 @@ export function FormScreen<Input extends FieldValues, Output>({
         {...header}
         footer={
           <Stack grow gap="sm">
-            {failure && <Notice tone="bad" message={failure.message} />}
-            <Button
-              label={failure && !failure.refused ? 'Retry' : submitLabel}
-              busy={isSubmitting}
-              onPress={submit}
-            />
+            <SubmitButton of={submission} label={submitLabel} />
             {footer}
           </Stack>
         }

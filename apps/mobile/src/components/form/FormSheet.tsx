@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form'
-import { Button } from '../Button'
-import { Notice } from '../Notice'
 import { Sheet } from '../Sheet'
 import { confirmDiscard } from './confirmDiscard'
+import { SubmitButton } from './SubmitButton'
 import { useSubmit } from './useSubmit'
 
 interface Props<Input extends FieldValues, Output> {
@@ -28,21 +27,14 @@ export function FormSheet<Input extends FieldValues, Output>({
   footer,
   children,
 }: Props<Input, Output>) {
-  const { submit, failure, isSubmitting, isDirty } = useSubmit(form, (values) =>
-    onSubmit(values).then(onClose),
-  )
+  const submission = useSubmit(form, (values) => onSubmit(values).then(onClose))
   async function close() {
-    if (!isDirty || (await confirmDiscard())) onClose()
+    if (!submission.isDirty || (await confirmDiscard())) onClose()
   }
   return (
     <Sheet title={title} onClose={close}>
       <FormProvider {...form}>{children}</FormProvider>
-      {failure && <Notice tone="bad" message={failure.message} />}
-      <Button
-        label={failure && !failure.refused ? 'Retry' : submitLabel}
-        busy={isSubmitting}
-        onPress={submit}
-      />
+      <SubmitButton of={submission} label={submitLabel} />
       {footer}
     </Sheet>
   )

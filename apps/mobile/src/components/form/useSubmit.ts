@@ -32,3 +32,5 @@ export function useSubmit<Input extends FieldValues, Output>(
 
   return { submit, failure, isSubmitting, isDirty }
 }
+
+export type Submission = ReturnType<typeof useSubmit>

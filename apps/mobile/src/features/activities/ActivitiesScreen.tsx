@@ -3,12 +3,9 @@ import { router } from 'expo-router'
 import { useMembership } from '@/api/account'
 import { useRead } from '@/api/hooks'
 import { Avatar } from '@/components/Avatar'
-import { Button } from '@/components/Button'
 import { ListRow } from '@/components/ListRow'
 import { Picture } from '@/components/Picture'
-import { Screen } from '@/components/Screen'
-import { Empty, Loaded } from '@/components/States'
-import { ArchivableList } from '@/features/setup/ArchivableList'
+import { SetupList } from '@/features/setup/SetupList'
 import { serverUrl } from '@/platform/serverUrl'
 
 export function ActivitiesScreen() {
@@ -26,31 +23,17 @@ export function ActivitiesScreen() {
     />
   )
   return (
-    <Screen
+    <SetupList
       title="Activities"
-      onRefresh={activities.refetch}
-      footer={
-        <Button
-          grow
-          icon="add"
-          label="Add activity"
-          onPress={() => router.push('/setup/activities/new')}
-        />
-      }
-    >
-      <Loaded read={activities}>
-        {({ items }) =>
-          items.length > 0 ? (
-            <ArchivableList items={items} row={row} />
-          ) : (
-            <Empty
-              icon="barbell-outline"
-              title="No activities yet"
-              hint="Add what people can book, such as a class or a lesson."
-            />
-          )
-        }
-      </Loaded>
-    </Screen>
+      read={activities}
+      row={row}
+      empty={{
+        icon: 'barbell-outline',
+        title: 'No activities yet',
+        hint: 'Add what people can book, such as a class or a lesson.',
+      }}
+      addLabel="Add activity"
+      onAdd={() => router.push('/setup/activities/new')}
+    />
   )
 }

@@ -18,8 +18,7 @@ import { useSheetWrite } from '@/components/useSheetWrite'
 import { useCheckInTap } from '@/features/sync'
 import { doorIsOpen } from '@/features/today/standing'
 import { confirm } from '@/platform/dialogs'
-
-export type BookingPage = 'cancel' | 'code' | 'history'
+import type { BookingPageName } from './BookingPage'
 
 export interface BookingProps {
   session: SessionSummary
@@ -29,7 +28,7 @@ export interface BookingProps {
   onClose: () => void
 }
 
-type Props = BookingProps & { onOpen: (page: BookingPage) => void }
+type Props = BookingProps & { onOpen: (page: BookingPageName) => void }
 
 /** What this user can do with this booking now. */
 export function BookingActions({ session, row, onUndo, onOpen, onClose }: Props) {

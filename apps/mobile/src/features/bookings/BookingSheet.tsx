@@ -1,19 +1,16 @@
 import { sessionTitle } from '@business-day/shared'
 import { useState } from 'react'
 import { useMembership } from '@/api/account'
-import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
 import { Pill } from '@/components/Pill'
 import { Sheet } from '@/components/Sheet'
 import { Stack } from '@/components/Stack'
-import { BookingCode } from '@/features/booking-link/BookingCode'
 import { flagsOf } from '@/features/session/flags'
-import { BookingActions, type BookingPage, type BookingProps } from './BookingActions'
-import { BookingHistory } from './BookingHistory'
-import { CancelBooking } from './CancelBooking'
+import { BookingActions, type BookingProps } from './BookingActions'
+import { BookingPage, type BookingPageName } from './BookingPage'
 import { StatusPill } from './StatusPill'
 
-const titles: Record<BookingPage, string> = {
+const titles: Record<BookingPageName, string> = {
   cancel: 'Cancel this booking?',
   code: 'Booking code',
   history: 'History',
@@ -23,7 +20,7 @@ const titles: Record<BookingPage, string> = {
 export function BookingSheet(props: BookingProps) {
   const { session, row, onClose } = props
   const { business } = useMembership()
-  const [page, setPage] = useState<BookingPage>()
+  const [page, setPage] = useState<BookingPageName>()
   const { bookingId, name, note } = row
   return (
     <Sheet
@@ -31,14 +28,12 @@ export function BookingSheet(props: BookingProps) {
       subtitle={page ? `${name} · ${sessionTitle(session)}` : sessionTitle(session)}
       onClose={onClose}
     >
-      {page === 'cancel' && <CancelBooking bookingId={bookingId} onCancelled={onClose} />}
-      {page === 'code' && <BookingCode bookingId={bookingId} />}
-      {page === 'history' && <BookingHistory bookingId={bookingId} />}
       {page ? (
-        <Button
-          kind="outline"
-          label={page === 'cancel' ? 'Keep booking' : 'Back'}
-          onPress={() => setPage(undefined)}
+        <BookingPage
+          page={page}
+          bookingId={bookingId}
+          onBack={() => setPage(undefined)}
+          onCancelled={onClose}
         />
       ) : (
         <>

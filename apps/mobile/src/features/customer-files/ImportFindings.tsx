@@ -7,8 +7,8 @@ import {
 import { useState } from 'react'
 import { Button } from '@/components/Button'
 import { ListRow } from '@/components/ListRow'
+import { Section } from '@/components/Section'
 import { Text } from '@/components/Text'
-import { Section } from '@/features/customers/Section'
 import { describeHolding } from '@/features/customers/words'
 
 const SHOWN_AT_FIRST = 5

@@ -4,10 +4,10 @@ import { FormProvider } from 'react-hook-form'
 import { useWrite } from '@/api/hooks'
 import { Button } from '@/components/Button'
 import { ListCard } from '@/components/Card'
+import { SubmitButton } from '@/components/form/SubmitButton'
 import { useSchemaForm } from '@/components/form/useSchemaForm'
 import { useSubmit } from '@/components/form/useSubmit'
 import { SearchInput } from '@/components/Input'
-import { Notice } from '@/components/Notice'
 import { ShowMore } from '@/components/ShowMore'
 import { Empty, Loaded } from '@/components/States'
 import { ContactFields } from './ContactFields'
@@ -54,15 +54,14 @@ export function CustomerSearch({ onPick }: Props) {
 function QuickAdd({ typed, onPick, onBack }: Props & { typed: string; onBack: () => void }) {
   const form = useSchemaForm(customerInput, detailsFromSearch(typed))
   const create = useWrite(routes.createCustomer)
-  const { submit, failure, isSubmitting } = useSubmit(form, async (body) => {
+  const submission = useSubmit(form, async (body) => {
     onPick(await create.mutateAsync({ body }))
     onBack()
   })
   return (
     <FormProvider {...form}>
       <ContactFields onPickExisting={onPick} />
-      {failure && <Notice tone="bad" message={failure.message} />}
-      <Button label="Add customer" busy={isSubmitting} onPress={submit} />
+      <SubmitButton of={submission} label="Add customer" />
       <Button label="Back to search" kind="plain" onPress={onBack} />
     </FormProvider>
   )

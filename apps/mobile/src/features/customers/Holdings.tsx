@@ -3,8 +3,8 @@ import { useState } from 'react'
 import { Button } from '@/components/Button'
 import { ListRow } from '@/components/ListRow'
 import { Pill } from '@/components/Pill'
+import { Section } from '@/components/Section'
 import { describeHolding } from './words'
-import { Section } from './Section'
 
 const looks = {
   active: { label: 'Active', tone: 'good', icon: 'checkmark' },

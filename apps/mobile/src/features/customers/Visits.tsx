@@ -11,16 +11,14 @@ import { router, type Href } from 'expo-router'
 import { useState } from 'react'
 import { useMembership } from '@/api/account'
 import { usePagedRead } from '@/api/hooks'
-import { Button } from '@/components/Button'
 import { ListCard } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
+import { Section } from '@/components/Section'
 import { Sheet } from '@/components/Sheet'
 import { ShowMore } from '@/components/ShowMore'
 import { Loaded } from '@/components/States'
-import { BookingCode } from '@/features/booking-link/BookingCode'
-import { CancelBooking } from '@/features/bookings/CancelBooking'
+import { BookingPage } from '@/features/bookings/BookingPage'
 import { StatusPill } from '@/features/bookings/StatusPill'
-import { Section } from './Section'
 
 function VisitRow({ visit, when, onPress }: { visit: Visit; when: string; onPress: () => void }) {
   const { business } = useMembership()
@@ -45,13 +43,12 @@ function VisitSheet({ visit, onClose }: { visit: Visit; onClose: () => void }) {
   const toCome = visit.status === 'booked'
   return (
     <Sheet title={visit.activityName} subtitle={formatDayAndClock(visit.start)} onClose={onClose}>
-      {page === 'cancel' && <CancelBooking bookingId={bookingId} onCancelled={onClose} />}
-      {page === 'code' && <BookingCode bookingId={bookingId} />}
       {page ? (
-        <Button
-          kind="outline"
-          label={page === 'cancel' ? 'Keep booking' : 'Back'}
-          onPress={() => setPage(undefined)}
+        <BookingPage
+          page={page}
+          bookingId={bookingId}
+          onBack={() => setPage(undefined)}
+          onCancelled={onClose}
         />
       ) : (
         <ListCard>

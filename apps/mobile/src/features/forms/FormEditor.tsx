@@ -4,7 +4,6 @@ import {
   routes,
   type FormTemplate,
 } from '@business-day/shared'
-import { useLocalSearchParams } from 'expo-router'
 import { useRead, useWrite } from '@/api/hooks'
 import { Button } from '@/components/Button'
 import { Failure } from '@/components/Failure'
@@ -13,10 +12,9 @@ import { FormScreen } from '@/components/form/FormScreen'
 import { useSchemaForm } from '@/components/form/useSchemaForm'
 import { goBack } from '@/components/Header'
 import { Notice } from '@/components/Notice'
-import { Screen } from '@/components/Screen'
 import { Sheet } from '@/components/Sheet'
 import { showSnack } from '@/components/Snackbar'
-import { Empty, Loaded } from '@/components/States'
+import { EditListed } from '@/features/setup/EditListed'
 import { FormText } from './FormText'
 
 const schema = formTemplateInput.extend({ active: formTemplateChanges.shape.active })
@@ -78,21 +76,9 @@ function TemplateForm({ template }: { template?: FormTemplate }) {
 export const NewFormScreen = () => <TemplateForm />
 
 export function EditFormScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  const read = useRead(routes.listFormTemplates, {})
-  const template = read.data?.items.find((item) => item.id === id)
-  if (template) return <TemplateForm key={id} template={template} />
   return (
-    <Screen title="Edit form">
-      <Loaded read={read}>
-        {() => (
-          <Empty
-            icon="document-text-outline"
-            title="No such form"
-            hint="Go back and pick another."
-          />
-        )}
-      </Loaded>
-    </Screen>
+    <EditListed thing="form" read={useRead(routes.listFormTemplates, {})}>
+      {(template) => <TemplateForm key={template.id} template={template} />}
+    </EditListed>
   )
 }

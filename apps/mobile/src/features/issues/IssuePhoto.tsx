@@ -1,19 +1,16 @@
 import { routes } from '@business-day/shared'
 import { useQuery } from '@tanstack/react-query'
+import { fromByteArray } from 'base64-js'
 import { api } from '@/api/client'
 import { Picture } from '@/components/Picture'
 import { Loaded } from '@/components/States'
 import { photoCall } from '@/features/pictures/formPhotos'
 
-const CHUNK = 8192
 const PNG_FIRST_BYTE = 0x89
 
 function dataUri(buffer: ArrayBuffer): string {
   const bytes = new Uint8Array(buffer)
-  let binary = ''
-  for (let at = 0; at < bytes.length; at += CHUNK)
-    binary += String.fromCharCode(...bytes.subarray(at, at + CHUNK))
-  return `data:image/${bytes[0] === PNG_FIRST_BYTE ? 'png' : 'jpeg'};base64,${btoa(binary)}`
+  return `data:image/${bytes[0] === PNG_FIRST_BYTE ? 'png' : 'jpeg'};base64,${fromByteArray(bytes)}`
 }
 
 /** Fetched like any other call, because it needs the token and must stay out of image caches. */

@@ -8,6 +8,7 @@ import { Chips } from '@/components/Chips'
 import { ListRow } from '@/components/ListRow'
 import { Pill } from '@/components/Pill'
 import { Screen } from '@/components/Screen'
+import { ShowMore } from '@/components/ShowMore'
 import { Empty, Loaded } from '@/components/States'
 import { statuses } from './statuses'
 
@@ -60,14 +61,7 @@ export function IssuesScreen() {
           )
         }
       </Loaded>
-      {issues.hasNextPage && (
-        <Button
-          kind="plain"
-          label="Show older"
-          busy={issues.isFetchingNextPage}
-          onPress={() => void issues.fetchNextPage()}
-        />
-      )}
+      <ShowMore read={issues} label="Show older" />
     </Screen>
   )
 }

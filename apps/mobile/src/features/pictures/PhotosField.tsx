@@ -1,9 +1,9 @@
 import { openSettings } from 'expo-linking'
 import { useState } from 'react'
 import { Button, IconButton } from '@/components/Button'
+import { Failure } from '@/components/Failure'
 import { useField } from '@/components/form/fields'
 import { Labelled } from '@/components/Input'
-import { Notice } from '@/components/Notice'
 import { Picture } from '@/components/Picture'
 import { Stack } from '@/components/Stack'
 import { Loading } from '@/components/States'
@@ -70,7 +70,7 @@ export function PhotosField({ name, most = 1, ...labels }: Props) {
           />
         </Stack>
       )}
-      {failure && <Notice tone="bad" message={failure.message} />}
+      <Failure error={failure} />
       {failure instanceof CameraDenied && (
         <Button kind="plain" label="Open Settings" onPress={() => void openSettings()} />
       )}

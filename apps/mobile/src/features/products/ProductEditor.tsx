@@ -5,7 +5,6 @@ import {
   routes,
   type Product,
 } from '@business-day/shared'
-import { useLocalSearchParams } from 'expo-router'
 import { useWatch } from 'react-hook-form'
 import { useMembership } from '@/api/account'
 import { useRead, useWrite } from '@/api/hooks'
@@ -20,9 +19,8 @@ import { FormScreen } from '@/components/form/FormScreen'
 import { useSchemaForm } from '@/components/form/useSchemaForm'
 import { goBack } from '@/components/Header'
 import { Notice } from '@/components/Notice'
-import { Screen } from '@/components/Screen'
 import { showSnack } from '@/components/Snackbar'
-import { Empty, Loaded } from '@/components/States'
+import { EditListed } from '@/features/setup/EditListed'
 
 const kinds = productKind.options.map((value) => ({ value, label: productKindNames[value] }))
 
@@ -75,15 +73,9 @@ function ProductForm({ product }: { product?: Product }) {
 export const NewProductScreen = () => <ProductForm />
 
 export function EditProductScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  const read = useRead(routes.listProducts, {})
-  const product = read.data?.items.find((item) => item.id === id)
-  if (product) return <ProductForm key={id} product={product} />
   return (
-    <Screen title="Packs & passes">
-      <Loaded read={read}>
-        {() => <Empty icon="ticket-outline" title="Not found" hint="Go back and pick another." />}
-      </Loaded>
-    </Screen>
+    <EditListed thing="pack or pass" read={useRead(routes.listProducts, {})}>
+      {(product) => <ProductForm key={product.id} product={product} />}
+    </EditListed>
   )
 }

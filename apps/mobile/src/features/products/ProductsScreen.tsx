@@ -8,11 +8,8 @@ import {
 import { router } from 'expo-router'
 import { useMembership } from '@/api/account'
 import { useRead } from '@/api/hooks'
-import { Button } from '@/components/Button'
 import { ListRow } from '@/components/ListRow'
-import { Screen } from '@/components/Screen'
-import { Empty, Loaded } from '@/components/States'
-import { ArchivableList } from '@/features/setup/ArchivableList'
+import { SetupList } from '@/features/setup/SetupList'
 
 export function ProductsScreen() {
   const { business } = useMembership()
@@ -30,31 +27,17 @@ export function ProductsScreen() {
     />
   )
   return (
-    <Screen
+    <SetupList
       title="Packs & passes"
-      onRefresh={read.refetch}
-      footer={
-        <Button
-          grow
-          icon="add"
-          label="Add a pack or pass"
-          onPress={() => router.push('/setup/products/new')}
-        />
-      }
-    >
-      <Loaded read={read}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <Empty
-              icon="ticket-outline"
-              title="No packs or passes yet"
-              hint="Add one, and the desk can sell it. A pack holds credits. A pass or membership is unlimited until it ends."
-            />
-          ) : (
-            <ArchivableList items={items} row={row} />
-          )
-        }
-      </Loaded>
-    </Screen>
+      read={read}
+      row={row}
+      empty={{
+        icon: 'ticket-outline',
+        title: 'No packs or passes yet',
+        hint: 'Add one, and the desk can sell it. A pack holds credits. A pass or membership is unlimited until it ends.',
+      }}
+      addLabel="Add a pack or pass"
+      onAdd={() => router.push('/setup/products/new')}
+    />
   )
 }

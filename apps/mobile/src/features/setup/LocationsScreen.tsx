@@ -1,12 +1,9 @@
 import { routes, type Location } from '@business-day/shared'
 import { useState } from 'react'
 import { useRead } from '@/api/hooks'
-import { Button } from '@/components/Button'
 import { ListRow } from '@/components/ListRow'
-import { Screen } from '@/components/Screen'
-import { Loaded } from '@/components/States'
-import { ArchivableList } from './ArchivableList'
 import { LocationSheet } from './LocationSheet'
+import { SetupList } from './SetupList'
 
 export function LocationsScreen() {
   const locations = useRead(routes.listLocations, {})
@@ -20,14 +17,21 @@ export function LocationsScreen() {
     />
   )
   return (
-    <Screen
-      title="Locations"
-      subtitle="Where sessions run"
-      onRefresh={locations.refetch}
-      footer={<Button grow icon="add" label="Add location" onPress={() => setEditing({})} />}
-    >
-      <Loaded read={locations}>{({ items }) => <ArchivableList items={items} row={row} />}</Loaded>
+    <>
+      <SetupList
+        title="Locations"
+        subtitle="Where sessions run"
+        read={locations}
+        row={row}
+        empty={{
+          icon: 'location-outline',
+          title: 'No locations yet',
+          hint: 'Add a room or a site.',
+        }}
+        addLabel="Add location"
+        onAdd={() => setEditing({})}
+      />
       {editing && <LocationSheet {...editing} onClose={() => setEditing(undefined)} />}
-    </Screen>
+    </>
   )
 }

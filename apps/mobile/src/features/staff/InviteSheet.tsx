@@ -7,9 +7,10 @@ import { useMembership } from '@/api/account'
 import { useWrite } from '@/api/hooks'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
+import { Failure } from '@/components/Failure'
+import { SubmitButton } from '@/components/form/SubmitButton'
 import { useSchemaForm } from '@/components/form/useSchemaForm'
 import { useSubmit } from '@/components/form/useSubmit'
-import { Notice } from '@/components/Notice'
 import { Sheet } from '@/components/Sheet'
 import { Stack } from '@/components/Stack'
 import { Text } from '@/components/Text'
@@ -19,14 +20,11 @@ import { RoleField } from './RoleField'
 function NewInvite({ onMade }: { onMade: (invite: Invite) => void }) {
   const form = useSchemaForm(routes.createInvite.body, { role: 'instructor' })
   const create = useWrite(routes.createInvite)
-  const { submit, failure, isSubmitting } = useSubmit(form, (body) =>
-    create.mutateAsync({ body }).then(onMade),
-  )
+  const submission = useSubmit(form, (body) => create.mutateAsync({ body }).then(onMade))
   return (
     <FormProvider {...form}>
       <RoleField />
-      {failure && <Notice tone="bad" message={failure.message} />}
-      <Button label="Make a code" busy={isSubmitting} onPress={submit} />
+      <SubmitButton of={submission} label="Make a code" />
     </FormProvider>
   )
 }
@@ -60,7 +58,7 @@ function InviteCode({ invite, onRevoked }: { invite: Invite; onRevoked: () => vo
         />
         {canShareLinks && <Button grow icon="share-outline" label="Share" onPress={share} />}
       </Stack>
-      {revoke.error && <Notice tone="bad" message={revoke.error.message} />}
+      <Failure error={revoke.error} />
       <Button
         kind="danger"
         label="Revoke"

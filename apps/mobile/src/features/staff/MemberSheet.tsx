@@ -2,9 +2,9 @@ import { routes, type StaffMember } from '@business-day/shared'
 import { useMembership } from '@/api/account'
 import { useWrite } from '@/api/hooks'
 import { Button } from '@/components/Button'
+import { Failure } from '@/components/Failure'
 import { FormSheet } from '@/components/form/FormSheet'
 import { useSchemaForm } from '@/components/form/useSchemaForm'
-import { Notice } from '@/components/Notice'
 import { showSnack } from '@/components/Snackbar'
 import { confirm } from '@/platform/dialogs'
 import { RoleField } from './RoleField'
@@ -45,7 +45,7 @@ export function MemberSheet({ member, onClose }: { member: StaffMember; onClose:
       }
     >
       <RoleField />
-      {remove.error && <Notice tone="bad" message={remove.error.message} />}
+      <Failure error={remove.error} />
     </FormSheet>
   )
 }

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react'
-import { ListCard, SectionTitle } from '@/components/Card'
-import { Text } from '@/components/Text'
+import { ListCard, SectionTitle } from './Card'
+import { Text } from './Text'
 
 interface Props {
   title: string
