@@ -15,7 +15,6 @@ const productKey = (name: string, countsCredits: boolean) => `${countsCredits} $
 
 /** Saves one import's people, a batch at a time. It sends no mail. */
 export class ImportWriter {
-  private readonly dayEnds = new Map<string, Date>()
   private productIds?: Map<string, string>
 
   constructor(
@@ -69,18 +68,11 @@ export class ImportWriter {
           creditsGranted: credits,
           creditsLeft: credits,
           startsAt: this.at,
-          endsAt: lastDay ? this.endOf(lastDay) : null,
+          endsAt: lastDay ? daySpan(lastDay, this.tenant.timeZone).to : null,
         })
       }
     if (rows.length > 0) await this.db.orm.insert(entitlements).values(rows)
     return rows.length
-  }
-
-  /** Remembered, because working out a zone's midnight costs more than saving the row. */
-  private endOf(day: string): Date {
-    const end = this.dayEnds.get(day) ?? daySpan(day, this.tenant.timeZone).to
-    this.dayEnds.set(day, end)
-    return end
   }
 
   /** The business's product of that name, or else a new one, archived because it has no price. */

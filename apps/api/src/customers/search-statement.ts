@@ -1,11 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm'
 import type { Database } from '../database/database'
+import { unseen } from '../database/prepare-row'
 
 export const SEARCH_PAGE = 25
-
-/** Hidden from the planner in a subquery, so that it makes one plan and keeps it for every search. */
-const given = (name: string, type = 'text') =>
-  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`
 
 /**
  * A page of matches and one more, in three steps. Each runs only if those before it left the page
@@ -22,16 +19,19 @@ const given = (name: string, type = 'text') =>
 export function prepareSearch({ orm }: Database, indexedWords: number) {
   const page = sql.raw(`limit ${SEARCH_PAGE + 1}`)
   const columns = sql`id, name, email, phone`
-  const first = given('first')
-  const afterId = given('afterId', 'uuid')
-  const inBusiness = sql`from customers where business_id = ${given('businessId', 'uuid')} and deleted_at is null`
+  const first = unseen('first', 'text')
+  const afterId = unseen('afterId', 'uuid')
+  const inBusiness = sql`from customers where business_id = ${unseen('businessId', 'uuid')} and deleted_at is null`
   const byName = (after: SQL, condition: SQL) => sql`
     select ${columns}, search_text ${inBusiness} and (search_text, id) > (${after}, ${afterId}) and ${condition}
     order by search_text, id`
   const hasAllWords = sql.join(
     [
-      ...Array.from({ length: indexedWords }, (_, n) => sql`search_text like ${given(`word${n}`)}`),
-      sql`search_text like all(${given('patterns', 'text[]')}::text[])`,
+      ...Array.from(
+        { length: indexedWords },
+        (_, n) => sql`search_text like ${unseen(`word${n}`, 'text')}`,
+      ),
+      sql`search_text like all(${unseen('patterns', 'text[]')})`,
     ],
     sql` and `,
   )
@@ -40,15 +40,15 @@ export function prepareSearch({ orm }: Database, indexedWords: number) {
   const sortKey = sql.raw(indexedWords > 0 ? `search_text || '', id` : 'search_text, id')
   const steps = sql`(
     with nearby as materialized (
-      select ${columns} from (${byName(given('elsewhereAfter'), searching)} limit ${given('nearby', 'int')}) walked
+      select ${columns} from (${byName(unseen('elsewhereAfter', 'text'), searching)} limit ${unseen('nearby', 'int')}) walked
       where ${elsewhere} ${page}
     )
-    (select ${columns} from (${byName(given('startsAfter'), sql`search_text < ${given('startsBefore')}`)} limit (select null::int)) starting
+    (select ${columns} from (${byName(unseen('startsAfter', 'text'), sql`search_text < ${unseen('startsBefore', 'text')}`)} limit (select null::int)) starting
      where ${hasAllWords} ${page})
     union all (select ${columns} from nearby)
     union all
     (select ${columns} ${inBusiness} and ${searching} and ${elsewhere} and id not in (select id from nearby)
-       and (${sortKey}) > (${given('elsewhereAfter')}, ${afterId})
+       and (${sortKey}) > (${unseen('elsewhereAfter', 'text')}, ${afterId})
      order by ${sortKey} ${page})
     ${page}
   ) matches`

@@ -15,6 +15,7 @@ import { forbidden, found } from '../core/errors'
 import { local } from '../core/zones'
 import { owned } from '../database/columns'
 import { Database } from '../database/database'
+import { pageOf } from '../database/paging'
 import type { Actor, Tenant } from '../http/handle'
 import type { Encoded } from '../pictures/encode'
 import { PicturesService } from '../pictures/pictures.service'
@@ -40,8 +41,7 @@ export class IssuesService {
       tenant,
       and(show && shown[show], cursor ? olderThan(tenant.businessId, cursor) : undefined),
     )
-    const items = rows.slice(0, PAGE)
-    return { items, next: rows.length > PAGE ? items.at(-1)?.id : undefined }
+    return pageOf(rows, PAGE, ({ id }) => id)
   }
 
   async get(tenant: Tenant, id: string): Promise<Issue> {
