@@ -1,27 +1,29 @@
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto'
+import type { CreationOptions, RequestOptions } from '../../../packages/shared/src'
 
-const sha256 = (data) => createHash('sha256').update(data).digest()
-const hex = (digits) => Buffer.from(digits, 'hex')
+const sha256 = (data: string | Buffer) => createHash('sha256').update(data).digest()
+const hex = (digits: string) => Buffer.from(digits, 'hex')
 const [PRESENT, VERIFIED, HOLDS_KEY] = [0x01, 0x04, 0x40]
 
 /** A passkey in software. It makes real ES256 signatures, laid out as WebAuthn says. */
 export function softwarePasskey(origin = 'http://localhost:3001') {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' })
   const rawId = randomBytes(16)
-  const answer = (response) => ({
+  const answer = <Name extends string>(response: Record<Name, Buffer>) => ({
     id: rawId.toString('base64url'),
     response: Object.fromEntries(
-      Object.entries(response).map(([name, bytes]) => [name, bytes.toString('base64url')]),
-    ),
+      Object.entries<Buffer>(response).map(([name, bytes]) => [name, bytes.toString('base64url')]),
+    ) as Record<Name, string>,
   })
   // The signature counter stays 0, as it does for synced passkeys.
-  const head = (rpId, flags) => Buffer.concat([sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])])
-  const clientData = (type, challenge, from) =>
+  const head = (rpId: string, flags: number) =>
+    Buffer.concat([sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])])
+  const clientData = (type: string, challenge: string, from: string) =>
     Buffer.from(JSON.stringify({ type, challenge, origin: from }))
 
   return {
-    create({ rp, challenge }) {
-      const { x, y } = publicKey.export({ format: 'jwk' })
+    create({ rp, challenge }: CreationOptions) {
+      const { x = '', y = '' } = publicKey.export({ format: 'jwk' })
       const authData = Buffer.concat([
         head(rp.id, PRESENT | VERIFIED | HOLDS_KEY),
         Buffer.alloc(16),
@@ -40,7 +42,7 @@ export function softwarePasskey(origin = 'http://localhost:3001') {
         attestationObject: Buffer.concat([wrapper, Buffer.from([authData.length]), authData]),
       })
     },
-    get({ rpId, challenge }, { from = origin, unlocked = true } = {}) {
+    get({ rpId, challenge }: RequestOptions, { from = origin, unlocked = true } = {}) {
       const authenticatorData = head(rpId, unlocked ? PRESENT | VERIFIED : PRESENT)
       const clientDataJSON = clientData('webauthn.get', challenge, from)
       const signed = Buffer.concat([authenticatorData, sha256(clientDataJSON)])
