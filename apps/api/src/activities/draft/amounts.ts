@@ -1,4 +1,5 @@
 import { currencies, currencyDigits, parseMoney } from '@business-day/shared'
+import { remembering } from '../../core/remembering'
 import { LETTERS, pattern, WORD_END, WORD_START, type Reader } from './mentions'
 import { NUMBER_WORDS, numberOf, TWO_DIGIT_WORDS } from './numbers'
 
@@ -37,8 +38,12 @@ const THEN_STOP = String.raw`(?=$|[.,;!)](?!\d)|\n| (?:each|per|pp|a|an|for|and|
 
 const isAlsoAClockTime = (figure = '') => /^([01]?\d|2[0-3])\.[0-5]\d$/.test(figure)
 
+const remembered = remembering<Reader[]>(20)
+
 /** Readers of amounts in minor units. An amount in another currency reads as NaN. */
-export function amountReaders(currency: string): Reader[] {
+export const amountReaders = (currency: string) => remembered(currency, () => readersFor(currency))
+
+function readersFor(currency: string): Reader[] {
   const unit = 10 ** currencyDigits(currency)
   const codes = [...new Set([...plainCodes, currency])]
   const SIGN = `(?:${[...signs.map(([written]) => written), ...codes].join('|')})`

@@ -44,12 +44,22 @@ function around(text: string, { from, to }: Span) {
   return { before: (before.at(-1) ?? '').trimStart(), after: (after[0] ?? '').trimEnd() }
 }
 
+const globals = new WeakMap<RegExp, RegExp>()
+
+/** `matchAll` would work on a copy, and compiling these again takes longer than all the rest. */
+function* matchesOf(pattern: RegExp, text: string) {
+  const global = globals.get(pattern) ?? new RegExp(pattern, 'gi')
+  globals.set(pattern, global)
+  global.lastIndex = 0
+  for (let match = global.exec(text); match; match = global.exec(text)) yield match
+}
+
 /** In the order of the text. Where two readers match the same words, the earlier one has them. */
 export function findMentions(text: string, readers: Reader[]): Mention[] {
   const mentions: Mention[] = []
   const taken = new Uint8Array(text.length)
   for (const reader of readers) {
-    for (const match of text.matchAll(new RegExp(reader.pattern, 'gi'))) {
+    for (const match of matchesOf(reader.pattern, text)) {
       const span = { from: match.index, to: match.index + match[0].length }
       if (taken.subarray(span.from, span.to).includes(1)) continue
       const context = around(text, span)
