@@ -78,6 +78,7 @@ test('malformed entries are refused alone, naming the field, and results keep th
   expect(results.map(({ id }) => id)).toEqual(items.map((item) => item?.id ?? ''))
   expect(results[1].message).toContain('“kind”')
   expect(results[3].message).toContain('“at”')
+  expect(verdicts(await sendTaps(owner, { id: 'a\0' }))).toEqual(['invalid'])
 })
 
 test('ids in capitals are the same ids', async () => {

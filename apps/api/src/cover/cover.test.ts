@@ -1,4 +1,4 @@
-import { DAY } from '@business-day/shared'
+import { DAY, limits } from '@business-day/shared'
 import { expect, test } from 'vitest'
 import { onPostgres, useApi } from '../../test/api'
 
@@ -36,6 +36,20 @@ test('time off asks for cover, and the session takes bookings again once it is c
   expect(await now()).toMatchObject({ blockedBy: null, staffNames: ['Tom'], version: 3 })
   expect((await book(session)).status).toBe('booked')
   expect(await open()).toEqual([])
+})
+
+test('a session of the greatest length still counts in its last minute', async () => {
+  const { owner, hire, addSession, ask, open } = await priyaTeachesFriday()
+  const tom = await hire('instructor')
+  const marathon = await addSession({
+    start: '2027-01-07T18:01',
+    durationMin: limits.durationMin,
+    staffIds: [tom.userId],
+  })
+  await ask()
+  expect((await open(tom))[0].whyNot).toBe('You’re teaching then.')
+  await tom.post('/unavailability', { ...friday, start: '2027-01-08T18:00' })
+  expect((await owner.get(`/sessions/${marathon.id}`)).version).toBe(marathon.version + 1)
 })
 
 test('nobody covers while off, teaching here or elsewhere, or already on the session', async () => {

@@ -95,6 +95,21 @@ test('imported credits can be spent, and a second run doesn’t refill them', as
   ])
 })
 
+test.each([0, 600])('among %i strangers, a file finds the same customers', async (count) => {
+  const { owner, addCustomer } = await api.openStudio()
+  await addCustomer('Ana Díaz', { email: 'ana@example.com' })
+  await addCustomer('Ben Okafor', { email: 'ben@example.com', phone: '07400 123456' })
+  await addCustomer('Zoë Clarke')
+  const known = ['ana diaz,ANA@example.com,', 'Ben Okafor,,+44 7400 123456', 'ZOE  CLARKE,,']
+  const others = ['Tia Díaz,ana@example.com,', 'Ben Okafor,,']
+  const strangers = Array.from({ length: count }, (_, n) => `Guest ${n},,`)
+  const file = ['Name,Email,Phone', ...known, ...others, ...strangers].join('\n')
+  expect(await owner.post('/customer-imports/preview', upload(file))).toMatchObject({
+    known: 3,
+    toAdd: 2 + count,
+  })
+})
+
 test('a file with an open question imports nothing until it is answered', async () => {
   const { owner } = await api.openStudio()
   const file = 'Who,Left,Until\nAna,2,02/04/2027'
