@@ -1,9 +1,9 @@
-import { mkdtempSync, writeFileSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { chromium } from '@playwright/test'
 import QRCode from 'qrcode'
 import sharp from 'sharp'
+import { newDataDir } from '../../apps/api/test/server-process'
 import { chromiumLaunch } from './chromium'
 
 const [WIDTH, HEIGHT] = [640, 480]
@@ -22,7 +22,7 @@ export async function browserFilming(picture) {
     .raw()
     .toBuffer()
   const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128)
-  const film = join(mkdtempSync(join(tmpdir(), 'business-day-camera-')), 'code.y4m')
+  const film = join(newDataDir(), 'code.y4m')
   writeFileSync(
     film,
     Buffer.concat([

@@ -1,3 +1,8 @@
 import { buildServer } from '../../../scripts/build-server'
+import { newDataDir } from './server-process'
 
-export const setup = () => buildServer()
+export async function setup() {
+  // Vitest ends its workers with a signal, so they can't clear up after themselves.
+  process.env.TMPDIR = newDataDir()
+  await buildServer()
+}

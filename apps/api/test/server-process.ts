@@ -1,13 +1,17 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { mkdtempSync } from 'node:fs'
+import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { freePort } from '../../../scripts/free-port'
 
 export const builtCli = join(import.meta.dirname, '../../../dist/server/cli.js')
 
-export const newDataDir = () => mkdtempSync(join(tmpdir(), 'business-day-'))
+const scratch = mkdtempSync(join(tmpdir(), 'business-day-'))
+process.once('exit', () => rmSync(scratch, { recursive: true, force: true }))
+
+/** An empty folder that goes when this process ends. */
+export const newDataDir = () => mkdtempSync(join(scratch, 'data-'))
 
 /** Starts the built server as an operator would. Rejects with its output if it exits instead. */
 export async function startServer({
