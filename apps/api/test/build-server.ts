@@ -3,6 +3,6 @@ import { newDataDir } from './server-process'
 
 export async function setup() {
   // Vitest ends its workers with a signal, so they can't clear up after themselves.
-  process.env.TMPDIR = newDataDir()
+  process.env.TEST_SCRATCH = newDataDir()
   await buildServer()
 }

@@ -7,7 +7,7 @@ import { freePort } from '../../../scripts/free-port'
 
 export const builtCli = join(import.meta.dirname, '../../../dist/server/cli.js')
 
-const scratch = mkdtempSync(join(tmpdir(), 'business-day-'))
+const scratch = mkdtempSync(join(process.env.TEST_SCRATCH ?? tmpdir(), 'business-day-'))
 process.once('exit', () => rmSync(scratch, { recursive: true, force: true }))
 
 /** An empty folder that goes when this process ends. */
