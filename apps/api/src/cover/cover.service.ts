@@ -1,7 +1,6 @@
 import { whyIneligible, type CoverRequest } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
 import { and, eq, gt, inArray, not, or, sql, type SQL } from 'drizzle-orm'
-import { activities } from '../activities/activities.tables'
 import { staffName, users } from '../auth/auth.tables'
 import { Clock } from '../core/clock'
 import { forbidden, found, refused } from '../core/errors'
@@ -10,7 +9,7 @@ import { local } from '../core/zones'
 import { owned } from '../database/columns'
 import { Database } from '../database/database'
 import type { Actor } from '../http/handle'
-import { locations } from '../locations/locations.tables'
+import { activityName, locationName } from '../sessions/session-fields'
 import { assignedTo } from '../sessions/session-filters'
 import { checkReferences } from '../schedule/references'
 import { lockTimetable } from '../schedule/timetable-lock'
@@ -161,8 +160,8 @@ export class CoverService {
     const rows = await this.db.orm
       .select({
         request: coverRequests,
-        activityName: activities.name,
-        locationName: locations.name,
+        activityName,
+        locationName,
         fromName: staffName,
         startsAt: sessions.startsAt,
         endsAt: sessions.endsAt,
@@ -170,8 +169,6 @@ export class CoverService {
       })
       .from(coverRequests)
       .innerJoin(sessions, eq(sessions.id, coverRequests.sessionId))
-      .innerJoin(activities, eq(activities.id, sessions.activityId))
-      .innerJoin(locations, eq(locations.id, sessions.locationId))
       .innerJoin(users, eq(users.id, coverRequests.fromUserId))
       .where(and(eq(coverRequests.businessId, actor.businessId), condition))
       .orderBy(sessions.startsAt, coverRequests.id)

@@ -1,14 +1,13 @@
 import { amountOwed, type Visit } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
 import { and, asc, desc, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm'
-import { activities } from '../activities/activities.tables'
 import { bookings } from '../bookings/bookings.tables'
 import { Clock } from '../core/clock'
 import { local } from '../core/zones'
 import { Database } from '../database/database'
 import { pageOf } from '../database/paging'
 import type { Tenant } from '../http/handle'
-import { locations } from '../locations/locations.tables'
+import { activityName, locationName } from '../sessions/session-fields'
 import { sessions } from '../sessions/sessions.tables'
 
 const PAGE = 10
@@ -68,14 +67,12 @@ export class Visits {
         paidWith: bookings.paidWith,
         priceMinor: bookings.priceMinor,
         paidAt: bookings.paidAt,
-        activityName: activities.name,
-        locationName: locations.name,
+        activityName,
+        locationName,
         startsAt: sessions.startsAt,
       })
       .from(bookings)
       .innerJoin(sessions, eq(sessions.id, bookings.sessionId))
-      .innerJoin(activities, eq(activities.id, sessions.activityId))
-      .innerJoin(locations, eq(locations.id, sessions.locationId))
       .where(condition)
       .orderBy(order(sessions.startsAt), order(bookings.id))
       .limit(most)

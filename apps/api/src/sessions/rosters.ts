@@ -1,13 +1,11 @@
 import { amountOwed, refusalWords, type RosterRow, type SessionDetail } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
-import { activities } from '../activities/activities.tables'
 import { Clock } from '../core/clock'
 import { ApiError, forbidden, found } from '../core/errors'
 import { local } from '../core/zones'
 import { Database } from '../database/database'
 import type { Actor } from '../http/handle'
-import { locations } from '../locations/locations.tables'
 import {
   inBusiness,
   overlappingSpan,
@@ -50,8 +48,6 @@ const prepareRosters = (db: Database, name: string, condition: SQL | undefined) 
   db.orm
     .select({ ...summaryFields, roster, allowed: withinScope })
     .from(sessions)
-    .innerJoin(activities, eq(activities.id, sessions.activityId))
-    .innerJoin(locations, eq(locations.id, sessions.locationId))
     .where(and(inBusiness, condition))
     .orderBy(sessions.startsAt, sessions.id)
     .prepare(name)

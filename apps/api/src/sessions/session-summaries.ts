@@ -1,21 +1,20 @@
 import { MINUTE, placesLeft, type SessionSummary } from '@business-day/shared'
 import { Injectable } from '@nestjs/common'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
-import { activities } from '../activities/activities.tables'
 import { staffName } from '../auth/auth.tables'
 import { found } from '../core/errors'
 import { remembering } from '../core/remembering'
 import { local } from '../core/zones'
 import { Database } from '../database/database'
 import type { Tenant } from '../http/handle'
-import { locations } from '../locations/locations.tables'
 import { blockedBy } from './blocked-by'
+import { activityName, activityPrice, locationName } from './session-fields'
 import { sessions } from './sessions.tables'
 
 /** Everything a summary is made from, as one line in the order that `Facts` names it. */
 const facts = sql<string>`json_build_array(
-  sessions.id, sessions.version, sessions.activity_id, activities.name, activities.price_minor,
-  sessions.location_id, locations.name, sessions.starts_at, sessions.ends_at, sessions.capacity,
+  sessions.id, sessions.version, sessions.activity_id, ${activityName}, ${activityPrice},
+  sessions.location_id, ${locationName}, sessions.starts_at, sessions.ends_at, sessions.capacity,
   sessions.minimum, sessions.booked, sessions.arrived, sessions.waiting, sessions.status,
   sessions.series_id, ${blockedBy},
   array(
@@ -48,20 +47,12 @@ type Facts = [
 export const summaryFields = { businessId: sessions.businessId, facts }
 
 /** The one query behind every list of sessions. Add a `where`, and map rows with `toSummary`. */
-export const selectSummaries = (db: Database) =>
-  db.orm
-    .select(summaryFields)
-    .from(sessions)
-    .innerJoin(activities, eq(activities.id, sessions.activityId))
-    .innerJoin(locations, eq(locations.id, sessions.locationId))
+export const selectSummaries = (db: Database) => db.orm.select(summaryFields).from(sessions)
 
 /** A list in order of start as one text, which is far cheaper to receive than rows. */
 export const summaryLines = (condition: SQL | undefined) => sql<string | null>`(
   select string_agg(${facts}, chr(10) order by sessions.starts_at, sessions.id)
-  from sessions
-    join activities on activities.id = sessions.activity_id
-    join locations on locations.id = sessions.location_id
-  where ${condition}
+  from sessions where ${condition}
 )`
 
 type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number]

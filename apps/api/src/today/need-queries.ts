@@ -4,6 +4,7 @@ import { isOpenRefusal } from '../check-ins/check-ins.tables'
 import { conflictsOf } from '../cover/conflicts'
 import { epochMs, rowsOf } from '../database/prepare-row'
 import { blockedBy } from '../sessions/blocked-by'
+import { activityName } from '../sessions/session-fields'
 import { inBusiness, withinScope } from '../sessions/session-filters'
 
 export const ITEMS_SHOWN = 10
@@ -25,7 +26,7 @@ export interface NeedySession extends Pick<
 const sessionsWhere = (condition: SQL) =>
   rowsOf<NeedySession>(sql`
     select id, status, capacity, minimum, booked, waiting, ${epochMs('starts_at')} as "startsAt",
-      (select a.name from activities a where a.id = sessions.activity_id) as "activityName"
+      ${activityName} as "activityName"
     from sessions where ${inBusiness} and status = 'scheduled' and ${condition}
     order by starts_at, id`)
 

@@ -9,7 +9,6 @@ import {
 import { Injectable } from '@nestjs/common'
 import { and, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
-import { activities } from '../activities/activities.tables'
 import { staffName, users } from '../auth/auth.tables'
 import { bookings } from '../bookings/bookings.tables'
 import { Clock } from '../core/clock'
@@ -21,6 +20,7 @@ import { owned } from '../database/columns'
 import { Database } from '../database/database'
 import type { Actor } from '../http/handle'
 import { locations } from '../locations/locations.tables'
+import { activityName } from '../sessions/session-fields'
 import { assignedTo, endingAfter } from '../sessions/session-filters'
 import { checkReferences } from '../schedule/references'
 import { lockTimetable } from '../schedule/timetable-lock'
@@ -129,13 +129,12 @@ export class UnavailabilityService {
         bookingId: bookings.id,
         sessionId: sessions.id,
         customerName: customers.name,
-        activityName: activities.name,
+        activityName,
         startsAt: sessions.startsAt,
         total: sql<number>`(count(*) over ())::int`,
       })
       .from(bookings)
       .innerJoin(sessions, eq(sessions.id, bookings.sessionId))
-      .innerJoin(activities, eq(activities.id, sessions.activityId))
       .innerJoin(customers, eq(customers.id, bookings.customerId))
       .where(
         and(
