@@ -1,4 +1,4 @@
-import { formatDate, routes, type Passkey } from '@business-day/shared'
+import { atOffset, formatDate, routes, type Passkey } from '@business-day/shared'
 import { useState } from 'react'
 import { useRead, useWrite } from '@/api/hooks'
 import { Button, IconButton } from '@/components/Button'
@@ -50,6 +50,12 @@ export function PasskeysScreen() {
   )
 }
 
+/** A passkey belongs to no business, so its times come in UTC. */
+function dateOnThisPhone(instant: string): string {
+  const date = new Date(instant)
+  return formatDate(atOffset(date.getTime(), -date.getTimezoneOffset()))
+}
+
 function PasskeyRow({ passkey: { id, name, createdAt, lastUsedAt } }: { passkey: Passkey }) {
   const remove = useWrite(routes.removePasskey)
   async function ask() {
@@ -65,7 +71,7 @@ function PasskeyRow({ passkey: { id, name, createdAt, lastUsedAt } }: { passkey:
     <ListRow
       icon="key-outline"
       title={name}
-      detail={`Added ${formatDate(createdAt)} · ${lastUsedAt ? `Last used ${formatDate(lastUsedAt)}` : 'Not used yet'}`}
+      detail={`Added ${dateOnThisPhone(createdAt)} · ${lastUsedAt ? `Last used ${dateOnThisPhone(lastUsedAt)}` : 'Not used yet'}`}
       trailing={
         <IconButton
           icon="trash-outline"

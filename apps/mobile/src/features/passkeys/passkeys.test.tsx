@@ -33,7 +33,8 @@ test('a passkey is added, listed and removed', async () => {
   await press('Add a passkey')
   await type('Name', 'Work phone')
   await press('Continue')
-  expect(await screen.findByText('Added 6 Jan 2027 · Not used yet')).toBeOnTheScreen()
+  // The phone is in Tokyo, where the evening of the 6th in UTC is already the 7th.
+  expect(await screen.findByText('Added 7 Jan 2027 · Not used yet')).toBeOnTheScreen()
   await press('Remove Work phone')
   await answerDialog('Remove')
   expect(screen.getByText('No passkeys yet')).toBeOnTheScreen()
