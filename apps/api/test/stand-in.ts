@@ -8,6 +8,7 @@ import { Settings } from '../src/core/settings'
 import { Database } from '../src/database/database'
 import { openEmbedded } from '../src/database/embedded'
 import { prepareDemo } from '../src/demo/demo'
+import { Announcer } from '../src/live/announcer'
 import { MailQueue } from '../src/mail/mail-queue'
 import { FIVE_TO_SIX, Outbox, TestClock } from './surroundings'
 
@@ -43,6 +44,8 @@ async function boot() {
       const reply = await inject(app.getHttpAdapter().getInstance(), { ...request, payload })
       // So that no mail is left over for the next test.
       await app.get(MailQueue).idle()
+      // The gap between announcements is in real time, which a test's fake timers would outrun.
+      await app.get(Announcer).flush()
       const isPicture = String(reply.headers['content-type']).startsWith('image/')
       const body = isPicture
         ? { base64: reply.rawPayload.toString('base64') }

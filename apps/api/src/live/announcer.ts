@@ -43,14 +43,20 @@ export class Announcer implements OnApplicationShutdown {
     await this.speaking
   }
 
+  /** Announces what is waiting, without keeping the gap. */
+  async flush(): Promise<void> {
+    const ids = [...this.changed]
+    if (ids.length === 0) return
+    this.changed.clear()
+    // Phones also refresh every minute, so one that is lost only delays them.
+    await this.db
+      .run(announce, [ids])
+      .catch((error: unknown) => this.log.error('announcing a change failed', error))
+  }
+
   private async speak(): Promise<void> {
     while (this.changed.size > 0) {
-      const ids = [...this.changed]
-      this.changed.clear()
-      // Phones also refresh every minute, so one that is lost only delays them.
-      await this.db
-        .run(announce, [ids])
-        .catch((error: unknown) => this.log.error('announcing a change failed', error))
+      await this.flush()
       await pause(GAP_MS)
     }
     this.speaking = undefined
