@@ -51,7 +51,6 @@ export const weekSession = sessionSummary.extend({
   brandColor: z.string(),
   timeZone: z.string(),
 })
-export type WeekSession = z.infer<typeof weekSession>
 
 export const week = z.object({
   /** Seven, or more while the businesses' zones disagree on today's date. */
